@@ -1,0 +1,13 @@
+// Types only: the schemas' runtime stays out of the phone's bundle.
+export type * from './schemas';
+
+export * from './limits';
+export * from './live';
+export * from './money';
+export * from './orders/readiness';
+export * from './orders/refusals';
+export * from './orders/status';
+export * from './permissions';
+export * from './search';
+export * from './signIn';
+export * from './variants';
