@@ -16,9 +16,34 @@ export const Nullable = <Schema extends TSchema & {type: string}>(
 export const Text = (maxLength: number, minLength = 0) =>
   Type.String({minLength, maxLength, pattern: '^[^\\u0000]*$'});
 
+export const Name = Type.String({
+  maxLength: LIMITS.name,
+  pattern: '^\\s*[^\\s\\u0000][^\\u0000]*$',
+  description: 'Text that is not blank and has no NUL character.',
+});
+
+const UUID = '[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}';
+
 export const Id = Type.String({format: 'uuid', maxLength: 36});
-export const Timestamp = Type.String({format: 'date-time'});
-export const Day = Type.String({format: 'date'});
+export const IdList = Type.String({
+  pattern: `^${UUID}(,${UUID}){0,${LIMITS.pageMax - 1}}$`,
+  description: `Up to ${LIMITS.pageMax} UUIDs, separated by commas.`,
+});
+
+// The patterns rule out what the formats allow but PostgreSQL or Date cannot read.
+export const Timestamp = Type.String({
+  format: 'date-time',
+  pattern:
+    '^(19|2\\d)\\d\\d-\\d\\d-\\d\\d[Tt ]\\d\\d:\\d\\d:[0-5]\\d(\\.\\d{1,9})?([Zz]|[+-](0\\d|1[0-4]):?\\d\\d)$',
+  description:
+    'An ISO 8601 time with its zone, such as "2026-05-31T22:30:00Z".',
+});
+export const Day = Type.String({
+  format: 'date',
+  pattern: '^(19|2\\d)\\d\\d-\\d\\d-\\d\\d$',
+  description: 'A date, such as "2026-05-31".',
+});
+
 export const Counter = Type.Integer({minimum: 0, maximum: 2 ** 31 - 1});
 
 /** Money as it is sent to the server. */
@@ -55,6 +80,9 @@ export const ErrorReply = Type.Object({
   message: Type.String(),
   field: Type.Optional(
     Type.String({description: 'With 400: the field at fault.'}),
+  ),
+  item: Type.Optional(
+    Type.Integer({description: 'In a batch: the item at fault, from 0.'}),
   ),
   permission: Type.Optional(OneOf(PERMISSIONS)),
   retry_after: Type.Optional(
