@@ -1,0 +1,65 @@
+import {Type, type Static} from 'typebox';
+import {LIMITS} from '../limits';
+import {Id, Money, Nullable, PageQuery, Text} from './common';
+import {Attributes} from './orders';
+
+const Picked = Type.Optional(
+  Type.Integer({
+    description:
+      'Units marked Ready but not dispatched, which still count as stock. Left out of `/products/changes`.',
+  }),
+);
+
+export const Variant = Type.Object({
+  id: Id,
+  attributes: Attributes,
+  barcode: Nullable(Type.String()),
+  stock: Type.Integer(),
+  picked: Picked,
+});
+export type Variant = Static<typeof Variant>;
+
+/** `GET /products/{id}`; `GET /products` gives a page of them, by name. */
+export const Product = Type.Object({
+  id: Id,
+  name: Type.String(),
+  sku: Type.String(),
+  barcode: Nullable(Type.String()),
+  sale_price: Money,
+  purchase_price: Type.Optional(Money),
+  min_stock: Type.Integer(),
+  has_variants: Type.Boolean(),
+  stock: Type.Integer({description: 'With variants, the sum over them.'}),
+  picked: Picked,
+  variants: Type.Array(Variant),
+  /** The variant whose barcode was scanned or typed. */
+  matched_variant_id: Type.Optional(Id),
+});
+export type Product = Static<typeof Product>;
+
+/** `GET /products`. An unknown barcode gives an empty page. */
+export const ProductsQuery = Type.Object({
+  ...PageQuery.properties,
+  q: Type.Optional(Text(LIMITS.name)),
+  barcode: Type.Optional(Text(LIMITS.text)),
+});
+export type ProductsQuery = Static<typeof ProductsQuery>;
+
+/** `GET /products/changes?cursor=`. With no cursor, the whole catalogue. */
+export const ProductChanges = Type.Object({
+  items: Type.Array(Product),
+  removed: Type.Array(Id),
+  next: Type.String(),
+  more: Type.Boolean({description: 'Another page is waiting behind `next`.'}),
+});
+export type ProductChanges = Static<typeof ProductChanges>;
+
+/** How another record names a product, or one combination of it. */
+export const NamedStockItem = Type.Object({
+  product_id: Id,
+  variant_id: Nullable(Id),
+  name: Type.String(),
+  sku: Type.String(),
+  attributes: Nullable(Attributes),
+});
+export type NamedStockItem = Static<typeof NamedStockItem>;

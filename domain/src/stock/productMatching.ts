@@ -1,0 +1,87 @@
+import {normalizeBarcode} from '../barcode';
+import {foldText, matchesWords, searchWords} from '../search';
+
+interface Findable {
+  name: string;
+  sku: string;
+  barcode?: string | null;
+  variants: readonly {
+    id: string;
+    attributes: Record<string, string>;
+    barcode?: string | null;
+  }[];
+}
+
+type Matched<Product> = Product & {matched_variant_id?: string};
+
+/**
+ * The folded text that a search looks in. The server stores it, so a change
+ * here needs a migration.
+ */
+export function productSearchText(product: Findable): string {
+  return foldText(
+    [
+      product.name,
+      product.sku,
+      ...new Set(
+        product.variants.flatMap(variant => Object.values(variant.attributes)),
+      ),
+      ...[product, ...product.variants].map(item =>
+        normalizeBarcode(item.barcode ?? ''),
+      ),
+    ].join(' '),
+  );
+}
+
+/** Null unless the code is the product's own or one of its variants'. */
+export function matchBarcode<Product extends Findable>(
+  product: Product,
+  scanned: string,
+): Matched<Product> | null {
+  const code = normalizeBarcode(scanned);
+  const bearsCode = ({barcode}: {barcode?: string | null}): boolean =>
+    code !== '' && normalizeBarcode(barcode ?? '') === code;
+  const variant = product.variants.find(bearsCode);
+  if (variant) {
+    return {...product, matched_variant_id: variant.id};
+  }
+  return bearsCode(product) ? product : null;
+}
+
+// Folding a large catalogue again on every keystroke would stall a phone.
+const searchTexts = new WeakMap<Findable, string>();
+
+function cachedSearchText(product: Findable): string {
+  let text = searchTexts.get(product);
+  if (text === undefined) {
+    text = productSearchText(product);
+    searchTexts.set(product, text);
+  }
+  return text;
+}
+
+/** `GET /products?barcode=` over a cached catalogue. */
+export function findByBarcode<Product extends Findable>(
+  products: readonly Product[],
+  scanned: string,
+): Matched<Product>[] {
+  return products.flatMap(product => matchBarcode(product, scanned) ?? []);
+}
+
+/** `GET /products?q=` over a cached catalogue, keeping its order. */
+export function searchProducts<Product extends Findable>(
+  products: readonly Product[],
+  typed: string,
+): Matched<Product>[] {
+  const words = searchWords(typed);
+  const code = foldText(normalizeBarcode(typed));
+  const found: Matched<Product>[] = [];
+  for (const product of products) {
+    const text = cachedSearchText(product);
+    const scanned = text.includes(code) && matchBarcode(product, typed);
+    if (scanned || matchesWords(text, words)) {
+      found.push(scanned || product);
+    }
+  }
+  return found;
+}
