@@ -1,0 +1,5 @@
+export const deviceOs = 'web';
+
+export function devicePlatform(): string {
+  return 'Web';
+}

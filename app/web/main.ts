@@ -1,0 +1,14 @@
+import {AppRegistry} from 'react-native';
+import App from '../App';
+import {name} from '../app.json';
+import {keepAppOffline} from './offline';
+
+AppRegistry.registerComponent(name, () => App);
+AppRegistry.runApplication(name, {
+  rootTag: document.getElementById('root'),
+});
+
+// Browsers offer service workers only over HTTPS and on localhost.
+if (!__DEV__ && 'serviceWorker' in navigator) {
+  keepAppOffline(navigator.serviceWorker);
+}
