@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">Warehouse Field Sales</string>
+</resources>
