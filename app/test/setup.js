@@ -19,3 +19,12 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-keychain', () => require('./native/keychain'));
+jest.mock('react-native-vision-camera', () => require('./native/camera'));
+jest.mock('react-native-vision-camera-barcode-scanner', () => ({
+  useBarcodeScannerOutput: jest.fn(options => options),
+}));
+jest.mock('react-native-blob-util', () => require('./native/files').blobUtil);
+jest.mock(
+  '@bam.tech/react-native-image-resizer',
+  () => require('./native/files').imageResizer,
+);
