@@ -1,0 +1,4 @@
+import {core} from './001-core';
+
+/** SQL scripts, numbered from 1 by their place here. A released one never changes. */
+export const MIGRATIONS: readonly string[] = [core];

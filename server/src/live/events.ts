@@ -1,0 +1,43 @@
+import type {OrderMessage, ServerMessage} from '@wfs/domain';
+import {CHANNEL} from '../db/database';
+import {prepared} from '../db/prepared';
+import type {Db} from '../db/tables';
+
+export type LiveEvent =
+  /** To those who may see the order. `drivers` also holds one who has just lost it. */
+  | {kind: 'order'; drivers: (string | null)[]; message: OrderMessage}
+  /** To every socket of one user. */
+  | {kind: 'user'; user_id: string; message: ServerMessage}
+  /** The user's record changed, or one of their tokens was revoked. */
+  | {kind: 'account'; user_id: string}
+  /** The change feed has more. An order event says so too. */
+  | {kind: 'changes'};
+
+export type CompanyEvent = LiveEvent & {company_id: string};
+
+const NOTIFY_LIMIT_BYTES = 8_000;
+
+/** An order's lines are left out when they do not fit, and phones then fetch the order. */
+export function encodeEvent(companyId: string, event: LiveEvent): string {
+  const whole: CompanyEvent = {...event, company_id: companyId};
+  const payload = JSON.stringify(whole);
+  return whole.kind === 'order' &&
+    Buffer.byteLength(payload) >= NOTIFY_LIMIT_BYTES
+    ? JSON.stringify({...whole, message: {...whole.message, lines: undefined}})
+    : payload;
+}
+
+const notify = prepared(
+  `select pg_notify('${CHANNEL}', payload) from unnest($1::text[]) payload`,
+);
+
+/** The events reach every server process when, and only if, the transaction commits. */
+export async function publish(
+  db: Db,
+  companyId: string,
+  events: readonly LiveEvent[],
+): Promise<void> {
+  if (events.length > 0) {
+    await notify(db, [events.map(event => encodeEvent(companyId, event))]);
+  }
+}

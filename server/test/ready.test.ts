@@ -1,0 +1,244 @@
+import {randomUUID} from 'node:crypto';
+import {beforeEach, expect, test} from 'vitest';
+import {ok, onEachDatabase} from './support';
+
+onEachDatabase('Ready writes', server => {
+  let company, owner, order;
+  beforeEach(async () => {
+    company = await server.newCompany();
+    owner = company.owner;
+    order = await company.addOrder({lines: 3});
+  });
+  const current = () => owner.read(`/orders/${order.id}`);
+
+  test('a tap marks one line, says who and when, and returns only that line', async () => {
+    const at = new Date().toISOString();
+    server.setTime(at);
+    const reply = await ok(owner.tap(order, order.lines[1]));
+
+    const line = {
+      ...order.lines[1],
+      ready: true,
+      rev: 1,
+      ready_by: owner.id,
+      ready_by_name: 'Olga Owner',
+      ready_at: at,
+    };
+    expect(reply.order).toEqual({
+      ...order,
+      version: 2,
+      ready_count: 1,
+      lines: [line],
+    });
+    expect(await current()).toEqual({
+      ...reply.order,
+      lines: order.lines.with(1, line),
+    });
+  });
+
+  test('the last line makes the order Ready, and unmarking one moves it back', async () => {
+    const all = await ok(owner.prepareAll(order));
+    expect(all).toMatchObject({
+      refused: [],
+      order: {status: 'ready', version: 2, ready_count: 3},
+    });
+
+    await ok(owner.tap(order, all.order.lines[0], {ready: false}));
+    expect(await current()).toMatchObject({
+      status: 'preparing',
+      version: 3,
+      lines: [
+        {ready: false, rev: 2, ready_by: null, ready_at: null},
+        {ready: true},
+        {ready: true},
+      ],
+    });
+  });
+
+  test('a write sets a value and never flips one', async () => {
+    await ok(owner.tap(order, order.lines[0]));
+    const again = await ok(owner.tap(order, order.lines[0], {rev: 1}));
+    expect(again.order).toMatchObject({
+      ready_count: 1,
+      lines: [{ready: true, rev: 2}],
+    });
+  });
+
+  test('a stale rev, or a line that is gone or in another order, gets 409 with the whole order', async () => {
+    await ok(owner.tap(order, order.lines[0]));
+    const other = await company.addOrder();
+    const before = await current();
+
+    for (const line of [
+      order.lines[0],
+      {id: randomUUID(), rev: 0},
+      other.lines[0],
+    ]) {
+      const reply = await owner.tap(order, line, {ready: false});
+      expect(reply).toMatchObject({
+        status: 409,
+        body: {code: 'stale_line', order: before},
+      });
+    }
+    expect(await current()).toEqual(before);
+  });
+
+  test('a bulk write keeps the fresh lines and lists the others', async () => {
+    await ok(owner.tap(order, order.lines[0], {ready: false}));
+    const gone = {id: randomUUID(), rev: 0};
+    const reply = await ok(
+      owner.prepareAll({
+        ...order,
+        lines: [order.lines[0], order.lines[1], gone],
+      }),
+    );
+
+    expect(reply.refused).toEqual([order.lines[0].id, gone.id]);
+    expect(reply.order.lines.map(line => line.ready)).toEqual([
+      false,
+      true,
+      false,
+    ]);
+    expect(reply.order.version).toBe(3);
+  });
+
+  test('a cancelled order refuses single and bulk writes', async () => {
+    await ok(owner.post(`/office/orders/${order.id}/cancel`));
+    const refusal = {
+      status: 409,
+      body: {
+        code: 'order_closed',
+        order: {status: 'cancelled', ready_count: 0},
+      },
+    };
+    expect(await owner.tap(order, order.lines[0])).toMatchObject(refusal);
+    expect(await owner.prepareAll(order)).toMatchObject(refusal);
+  });
+
+  test('a repeat gets the first outcome with the whole current order', async () => {
+    const first = {client_id: randomUUID()};
+    await ok(owner.tap(order, order.lines[0], first));
+    await ok(owner.tap(order, order.lines[0], {ready: false, rev: 1}));
+    const before = await current();
+
+    expect(await ok(owner.tap(order, order.lines[0], first))).toEqual({
+      order: before,
+    });
+  });
+
+  test('a refusal stays a refusal when its rev later comes true', async () => {
+    const early = {client_id: randomUUID(), ready: false, rev: 1};
+    expect((await owner.tap(order, order.lines[0], early)).status).toBe(409);
+    await ok(owner.tap(order, order.lines[0]));
+
+    expect((await owner.tap(order, order.lines[0], early)).body.code).toBe(
+      'stale_line',
+    );
+    expect(await current()).toMatchObject({version: 2, ready_count: 1});
+  });
+
+  test('a client_id belongs to one request of one user', async () => {
+    const same = {client_id: randomUUID()};
+    await ok(owner.tap(order, order.lines[0], same));
+    expect(await owner.tap(order, order.lines[1], same)).toMatchObject({
+      status: 409,
+      body: {code: 'client_id_reused'},
+    });
+
+    const colleague = await company.addUser(['orders']);
+    await ok(colleague.tap(order, order.lines[1], same));
+    expect((await current()).ready_count).toBe(2);
+  });
+
+  test('upper-case ids behave as lower-case ones', async () => {
+    const shout = record => ({...record, id: record.id.toUpperCase()});
+    const client_id = randomUUID();
+    const loud = {...shout(order), lines: order.lines.map(shout)};
+
+    expect(
+      (await ok(owner.prepareAll(loud, {client_id: client_id.toUpperCase()})))
+        .refused,
+    ).toEqual([]);
+    expect(await ok(owner.prepareAll(order, {client_id}))).toMatchObject({
+      refused: [],
+      order: {version: 2},
+    });
+  });
+
+  test('a value of the wrong type gets a 400 that names the field', async () => {
+    const wrong = [
+      {ready: null},
+      {ready: 'false'},
+      {ready: undefined},
+      {rev: '0'},
+      {rev: 1e30},
+      {rev: -1},
+      {client_id: 'x'},
+    ];
+    for (const body of wrong) {
+      const [field] = Object.keys(body);
+      expect(await owner.tap(order, order.lines[0], body)).toMatchObject({
+        status: 400,
+        body: {
+          code: 'bad_input',
+          field,
+          message: expect.stringContaining(field),
+        },
+      });
+    }
+    expect(await current()).toEqual(order);
+  });
+
+  test('40 simultaneous writes to different lines leave the order Ready', async () => {
+    order = await company.addOrder({lines: 40});
+    const replies = await Promise.all(
+      order.lines.map(line => ok(owner.tap(order, line))),
+    );
+
+    expect(new Set(replies.map(reply => reply.order.version)).size).toBe(40);
+    expect(await current()).toMatchObject({
+      status: 'ready',
+      ready_count: 40,
+      version: 41,
+    });
+  });
+
+  test('simultaneous copies of one client_id apply once, and all succeed', async () => {
+    for (const line of order.lines) {
+      const copy = {client_id: randomUUID()};
+      await Promise.all(
+        Array.from({length: 20}, () => ok(owner.tap(order, line, copy))),
+      );
+    }
+    expect(await current()).toMatchObject({
+      version: 4,
+      lines: [{rev: 1}, {rev: 1}, {rev: 1}],
+    });
+  });
+
+  test('of simultaneous writes to one line exactly one wins', async () => {
+    const replies = await Promise.all(
+      Array.from({length: 20}, () => owner.tap(order, order.lines[0])),
+    );
+    expect(replies.map(reply => reply.status).sort()).toEqual([
+      200,
+      ...Array(19).fill(409),
+    ]);
+  });
+
+  test('office saves made between taps lose none of them', async () => {
+    order = await company.addOrder({lines: 20});
+    await Promise.all(
+      order.lines.flatMap((line, index) => [
+        ok(owner.tap(order, line)),
+        company.save('orders', {
+          id: order.id,
+          lines: order.lines.map(({id}) => ({id, unit_price: `${20 + index}`})),
+        }),
+      ]),
+    );
+    const after = await current();
+    expect(after).toMatchObject({status: 'ready', version: 41});
+    expect(after.lines.every(line => line.ready && line.rev === 1)).toBe(true);
+  });
+});
