@@ -20,3 +20,5 @@ export * from './stock/counts';
 export * from './stock/lowStock';
 export * from './stock/productMatching';
 export * from './stock/receiving';
+export * from './contact/directions';
+export * from './contact/phones';
