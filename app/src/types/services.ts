@@ -15,3 +15,36 @@ export interface Keystore {
   write(secret: string): Promise<void>;
   clear(): Promise<void>;
 }
+
+export interface SocketListener {
+  onOpen(): void;
+  onMessage(data: string): void;
+  onClose(): void;
+}
+
+export interface Socket {
+  send(data: string): void;
+  close(): void;
+}
+
+export interface Notice {
+  level: 'success' | 'info' | 'error';
+  title: string;
+  detail?: string;
+}
+
+/** All that `features/` needs from the outside, so that it also runs without a phone. */
+export interface Services {
+  /** Unsent work and preferences. They outlive a sign-out. */
+  queueStorage: KeyValueStorage;
+  /** Copies of the server's data. */
+  cacheStorage: KeyValueStorage;
+  keystore: Keystore;
+  fetch(
+    url: string,
+    init: RequestInit,
+  ): Promise<Pick<Response, 'status' | 'text'>>;
+  openSocket(url: string, listener: SocketListener): Socket;
+  onWake(listener: () => void): () => void;
+  toast(notice: Notice): void;
+}

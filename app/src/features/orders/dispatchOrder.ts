@@ -1,0 +1,57 @@
+import type {Order, OrderConflict, OrderReply} from '@wfs/domain';
+import {newClientId} from '../../utils/newClientId';
+import {callServer} from '../api/callServer';
+import {isPassing} from '../api/http';
+import {selectWritesTo} from '../outbox/selectors';
+import type {AppState, AppThunk} from '../state';
+import {receiveReply} from './receive';
+
+/** Why Dispatch cannot be used just now, or null. */
+export function selectDispatchBlocker(
+  state: AppState,
+  orderId: string,
+): string | null {
+  if (!state.connection.reachable) {
+    return 'No connection';
+  }
+  return selectWritesTo(state, orderId).length > 0 ? 'Taps waiting' : null;
+}
+
+/** Never queued: goods leave only on the server's word, for the version that the user saw. */
+export const dispatchOrder =
+  ({
+    id,
+    number,
+    version,
+  }: Pick<Order, 'id' | 'number' | 'version'>): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, {toast}) => {
+    const {data, error} = await dispatch(
+      callServer<OrderReply>({
+        method: 'POST',
+        path: `/orders/${id}/dispatch`,
+        body: {client_id: newClientId(), version},
+        expects: 'order',
+      }),
+    );
+    const order = error ? (error as OrderConflict).order : data.order;
+    if (order) {
+      dispatch(receiveReply(order));
+    }
+
+    if (!error) {
+      toast({level: 'success', title: `Order ${number} is on its way`});
+    } else if (isPassing(error)) {
+      toast({
+        level: 'error',
+        title: 'Dispatch needs a connection',
+        detail:
+          'The server did not confirm it. If the order stays Ready, try again.',
+      });
+    } else {
+      toast({
+        level: 'error',
+        title: `Could not dispatch order ${number}`,
+        detail: error.message,
+      });
+    }
+  };

@@ -1,0 +1,47 @@
+import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
+import type {OrderLine} from '@wfs/domain';
+import type {AppState} from '../state';
+import {selectShownOrder} from './shownOrder';
+
+export type LineFilter = 'all' | 'remaining';
+
+export interface Row {
+  /** The line when its row appeared, which is what the row shows once the line is removed. */
+  line: OrderLine;
+  /** Its place in the order, from 1; null for a removed line. */
+  position: number | null;
+}
+
+/** The rows that belong under the filter right now: goods to put back, then the lines. */
+export const selectRows = createSelector(
+  selectShownOrder,
+  (state: AppState, orderId: string) => state.memos[orderId]?.putBack,
+  (_state: AppState, _orderId: string, filter: LineFilter) => filter,
+  (order, putBack, filter): Row[] => [
+    ...Object.values(putBack ?? {}).map(line => ({line, position: null})),
+    ...(order?.lines ?? [])
+      .map((line, index) => ({line, position: index + 1}))
+      .filter(({line}) => filter === 'all' || !line.ready),
+  ],
+);
+
+const idsOf = weakMapMemoize(
+  (rows: Row[]) => new Set(rows.map(row => row.line.id)),
+);
+
+/** Keeps every row where it is and adds new ones at the end, so nothing moves under a finger. */
+export const holdRows = weakMapMemoize(
+  (shown: Row[], current: Row[]): Row[] => {
+    const ids = idsOf(shown);
+    const added = current.filter(row => !ids.has(row.line.id));
+    return added.length > 0 ? [...shown, ...added] : shown;
+  },
+);
+
+export function sameRows(a: Row[], b: Row[]): boolean {
+  return (
+    a === b ||
+    (a.length === b.length &&
+      a.every((row, index) => row.line.id === b[index]?.line.id))
+  );
+}

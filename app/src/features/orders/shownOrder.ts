@@ -1,0 +1,49 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {judgeReady, type Actor, type Order, type OrderLine} from '@wfs/domain';
+import {selectWritesTo} from '../outbox/selectors';
+import type {QueuedReady, Write} from '../outbox/writes';
+import type {AppState} from '../state';
+import {linesById, withLines} from './merge';
+
+export const isReadyWrite = (write: Write): write is QueuedReady =>
+  write.kind === 'ready';
+
+function withWaitingTaps(
+  order: Order,
+  taps: QueuedReady[],
+  actor: Actor,
+): Order {
+  const tapped = new Map<string, OrderLine>();
+  const lineNow = (id: string): OrderLine | undefined =>
+    tapped.get(id) ?? linesById(order).get(id);
+  for (const tap of taps) {
+    const lines = tap.lines.flatMap(({id}) => lineNow(id) ?? []);
+    for (const change of judgeReady({...order, lines}, tap, actor, tap.made_at)
+      .accepted) {
+      tapped.set(change.id, {...lineNow(change.id)!, ...change});
+    }
+  }
+  return tapped.size === 0
+    ? order
+    : withLines(
+        order,
+        order.lines.map(line => tapped.get(line.id) ?? line),
+      );
+}
+
+/** The server's order with this phone's waiting writes laid over it, judged as the server will. */
+export function withWaitingWrites(
+  order: Order,
+  writes: Write[],
+  actor: Actor,
+): Order {
+  return withWaitingTaps(order, writes.filter(isReadyWrite), actor);
+}
+
+export const selectShownOrder = createSelector(
+  (state: AppState, orderId: string) => state.orders.byId[orderId],
+  selectWritesTo,
+  (state: AppState) => state.auth.session?.user,
+  (order, writes, user): Order | undefined =>
+    order && user && withWaitingWrites(order, writes, user),
+);

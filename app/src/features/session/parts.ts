@@ -1,0 +1,24 @@
+import {keepProfileFresh} from '../auth/keepProfileFresh';
+import {keepSessionStored} from '../auth/storedSession';
+import {keepPolling} from '../live/keepPolling';
+import {keepSocketOpen} from '../live/keepSocketOpen';
+import {keepOrdersFresh} from '../orders/keepOrdersFresh';
+import {memosShelf, ordersShelf, orderSyncShelf} from '../orders/shelves';
+import {outboxShelf} from '../outbox/shelf';
+import type {Shelf} from '../storage/mirror';
+import type {SessionScope} from './scope';
+
+/** The user's own unsent work. It stays on the phone through a sign-out. */
+export const QUEUE_SHELVES: Shelf[] = [outboxShelf];
+
+/** What can be fetched again, restored in this order. Signing out clears it. */
+export const CACHE_SHELVES: Shelf[] = [ordersShelf, orderSyncShelf, memosShelf];
+
+/** What runs in the background for as long as someone is signed in. */
+export const WORKERS: ((scope: SessionScope) => void)[] = [
+  keepSessionStored,
+  keepProfileFresh,
+  keepOrdersFresh,
+  keepSocketOpen,
+  keepPolling,
+];
