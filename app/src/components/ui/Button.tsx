@@ -1,0 +1,116 @@
+import {Button as ElementsButton} from '@rneui/base/dist/Button';
+import type {LucideIcon} from 'lucide-react-native';
+import type {ReactElement} from 'react';
+import {
+  ActivityIndicator,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import {palette, radii, tones, touch} from '../../constants/theme';
+import {AppText} from './AppText';
+
+const LOOKS = {
+  dark: {ink: palette.onDark, fill: palette.charcoal},
+  brand: {ink: palette.ink, fill: palette.brand},
+  soft: tones.indigo,
+  plain: {ink: palette.ink, fill: palette.surface},
+  raised: {ink: palette.accent, fill: palette.surface},
+  danger: tones.red,
+  link: {ink: palette.accent, fill: 'transparent'},
+};
+
+/** Elements' own default is 0, which turns every press into a long press. */
+const LONG_PRESS_MS = 500;
+
+interface Props {
+  label: string;
+  onPress(): void;
+  onLongPress?(): void;
+  look?: keyof typeof LOOKS;
+  icon?: LucideIcon;
+  /** A second line, such as why the button is disabled. */
+  note?: string | null;
+  /** Puts the icon above a smaller label. */
+  stacked?: boolean;
+  small?: boolean;
+  disabled?: boolean;
+  busy?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  onPress,
+  onLongPress,
+  look = 'dark',
+  icon: Icon,
+  note,
+  stacked,
+  small,
+  disabled,
+  busy,
+  style,
+}: Props): ReactElement {
+  const {ink, fill} = disabled ? tones.grey : LOOKS[look];
+  const face = [
+    styles.face,
+    small && styles.small,
+    stacked && styles.stacked,
+    {backgroundColor: fill},
+  ];
+  return (
+    <ElementsButton
+      aria-label={label}
+      aria-busy={busy}
+      accessibilityHint={note ?? undefined}
+      onPress={() => onPress()}
+      onLongPress={onLongPress}
+      delayLongPress={LONG_PRESS_MS}
+      android_ripple={{color: palette.ripple, foreground: true}}
+      disabled={disabled || busy}
+      containerStyle={[styles.frame, style]}
+      buttonStyle={face}
+      disabledStyle={face}>
+      {busy ? (
+        <ActivityIndicator aria-hidden color={ink} />
+      ) : (
+        Icon && <Icon size={20} color={ink} />
+      )}
+      <View style={styles.words}>
+        <AppText
+          centered
+          size={stacked || small ? 'small' : 'body'}
+          weight="semibold"
+          color={ink}>
+          {label}
+        </AppText>
+        {note ? (
+          <AppText centered size="caption" color={ink}>
+            {note}
+          </AppText>
+        ) : null}
+      </View>
+    </ElementsButton>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {borderRadius: radii.card},
+  face: {
+    minHeight: touch.main,
+    gap: 8,
+    paddingVertical: 2,
+    paddingHorizontal: 8,
+    borderRadius: radii.card,
+  },
+  small: {minHeight: touch.min, paddingHorizontal: 14},
+  stacked: {
+    flexDirection: 'column',
+    gap: 2,
+    paddingVertical: 6,
+    paddingHorizontal: 2,
+  },
+  words: {flexShrink: 1},
+});

@@ -1,0 +1,51 @@
+import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import type {ReactElement} from 'react';
+import {palette} from '../constants/theme';
+import {SignInScreen} from '../screens/Auth/SignInScreen';
+import {OrderScreen} from '../screens/Orders/OrderScreen';
+import {useSelect} from '../store/hooks';
+import {linking} from './linking';
+import type {StackRoutes} from './routes';
+import {TabNavigator} from './TabNavigator';
+
+const Root = createNativeStackNavigator<StackRoutes>();
+
+const theme = {
+  ...DefaultTheme,
+  colors: {...DefaultTheme.colors, background: palette.page},
+};
+
+/** A link to another record opens a screen of its own, with none of this one's state. */
+const byRecord = ({params}: {params: {id: string}}): string => params.id;
+
+export function RootNavigator(): ReactElement | null {
+  const phase = useSelect(state => state.auth.phase);
+  if (phase === 'starting') {
+    return null;
+  }
+  return (
+    <NavigationContainer
+      linking={linking}
+      theme={theme}
+      documentTitle={{enabled: false}}>
+      <Root.Navigator
+        // A link that was opened while signed out is followed after signing in.
+        UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+        screenOptions={{headerShown: false}}>
+        {phase === 'signed_in' ? (
+          <>
+            <Root.Screen name="Tabs" component={TabNavigator} />
+            <Root.Screen
+              name="OrderDetail"
+              component={OrderScreen}
+              getId={byRecord}
+            />
+          </>
+        ) : (
+          <Root.Screen name="SignIn" component={SignInScreen} />
+        )}
+      </Root.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,27 @@
+import type {LinkingOptions} from '@react-navigation/native';
+import type {StackRoutes} from './routes';
+
+/** Ids key the caches, so whatever a link holds is brought to an id's alphabet. */
+const parse = {
+  id: (text: string): string => text.toLowerCase().replace(/[^\da-f]/g, '-'),
+};
+
+/** The same paths serve a browser and `warehousefieldsales://app/…` on a phone. */
+export const linking: LinkingOptions<StackRoutes> = {
+  prefixes: ['warehousefieldsales://'],
+  config: {
+    path: 'app',
+    // Puts the tabs under a linked screen, so that Back has somewhere to go.
+    initialRouteName: 'Tabs',
+    screens: {
+      SignIn: 'sign-in',
+      Tabs: {
+        screens: {
+          Orders: 'orders',
+          Settings: 'settings',
+        },
+      },
+      OrderDetail: {path: 'orders/:id', parse},
+    },
+  },
+};
