@@ -10,7 +10,7 @@ export interface ApiRequest {
   query?: Record<string, string | number | null | undefined>;
   body?: object;
   /** A field of the true reply. A captive portal's 200 lacks it, and so is no success. */
-  expects: string;
+  expects: string | null;
 }
 
 /** The server's error, or status 0 when the server did not answer. */
@@ -34,11 +34,11 @@ export function isPassing({status}: ApiError): boolean {
 export function readReply<Reply>(
   status: number,
   text: string,
-  expects: string,
+  expects: string | null,
 ): ApiResult<Reply> {
   const body = parseObject(text);
   if (status === 200) {
-    return body && expects in body
+    return body && (expects === null || expects in body)
       ? {data: body as Reply}
       : {error: NO_CONNECTION};
   }
