@@ -45,3 +45,4 @@ await browser.close();
 
 await writeFile(fromRoot(android, 'drawable/parcel.xml'), androidForeground);
 await writeFile(fromRoot('app/web/public/favicon.svg'), iconSvg('rounded'));
+await writeFile(fromRoot('desk/public/favicon.svg'), iconSvg('rounded'));
