@@ -13,7 +13,7 @@ export function coverageProblem(
   const stray = sent.findIndex(line => !missing.delete(line.id));
   if (stray >= 0) {
     return {
-      field: `lines[${stray}].id`,
+      field: `lines.${stray}.id`,
       message: 'is repeated, or is not a line of this order',
     };
   }

@@ -79,8 +79,8 @@ describe('receiving', () => {
   it.each([
     ['short', {a: 10, b: 4}, 'lines'],
     ['short', {a: 7}, 'lines'],
-    ['short', {a: 7, b: 5}, 'lines[1].received'],
-    ['short', {a: 7, c: 4}, 'lines[1].id'],
+    ['short', {a: 7, b: 5}, 'lines.1.received'],
+    ['short', {a: 7, c: 4}, 'lines.1.id'],
     ['received', {a: 7, b: 4}, 'status'],
   ])('%s with %j is wrong in %s', (status, received, field) => {
     expect(receiptProblem(lines, {status, lines: sent(received)})?.field).toBe(

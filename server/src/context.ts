@@ -19,12 +19,15 @@ export interface Write {
   at: string;
 }
 
+/** Joins the context's transaction, if it is in one. */
 export function inTransaction<Result>(
   context: Context,
   actor: Actor,
   work: (write: Write) => Promise<Result>,
 ): Promise<Result> {
-  return context.db
-    .transaction()
-    .execute(db => work({db, actor, at: context.now().toISOString()}));
+  const run = (db: Db): Promise<Result> =>
+    work({db, actor, at: context.now().toISOString()});
+  return context.db.isTransaction
+    ? run(context.db)
+    : context.db.transaction().execute(run);
 }

@@ -25,6 +25,11 @@ interface DeliveryState {
   }[];
 }
 
+export const NOT_DISPATCHED: Refusal = {
+  code: 'not_dispatched',
+  message: 'This order has not been dispatched yet.',
+};
+
 /** The assigned driver may, and so may the office, for pick-ups and couriers. */
 export function canDeliver(
   viewer: Viewer,
@@ -51,10 +56,7 @@ export function deliveryRefusal(
     };
   }
   if (isInWarehouse(order.status)) {
-    return {
-      code: 'not_dispatched',
-      message: 'This order has not been dispatched yet.',
-    };
+    return NOT_DISPATCHED;
   }
   return order.status === 'dispatched'
     ? null

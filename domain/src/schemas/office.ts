@@ -21,6 +21,7 @@ export const OfficeCollection = OneOf([
   'payments',
   'counts',
   'photos',
+  'refused-deliveries',
 ]);
 export type OfficeCollection = Static<typeof OfficeCollection>;
 

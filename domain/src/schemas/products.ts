@@ -1,6 +1,7 @@
 import {Type, type Static} from 'typebox';
 import {LIMITS} from '../limits';
-import {Id, Money, Nullable, PageQuery, Text} from './common';
+import {Id, Nullable, PageQuery, Text} from './common';
+import {OfficeProduct} from './officeProducts';
 import {Attributes} from './orders';
 
 const Picked = Type.Optional(
@@ -21,15 +22,7 @@ export type Variant = Static<typeof Variant>;
 
 /** `GET /products/{id}`; `GET /products` gives a page of them, by name. */
 export const Product = Type.Object({
-  id: Id,
-  name: Type.String(),
-  sku: Type.String(),
-  barcode: Nullable(Type.String()),
-  sale_price: Money,
-  purchase_price: Type.Optional(Money),
-  min_stock: Type.Integer(),
-  has_variants: Type.Boolean(),
-  stock: Type.Integer({description: 'With variants, the sum over them.'}),
+  ...OfficeProduct.properties,
   picked: Picked,
   variants: Type.Array(Variant),
   /** The variant whose barcode was scanned or typed. */
@@ -44,6 +37,14 @@ export const ProductsQuery = Type.Object({
   barcode: Type.Optional(Text(LIMITS.text)),
 });
 export type ProductsQuery = Static<typeof ProductsQuery>;
+
+/** Its pages may be larger than a list's, so that a first fill takes few requests. */
+export const ProductChangesQuery = Type.Object({
+  cursor: PageQuery.properties.cursor,
+  limit: Type.Optional(
+    Type.Integer({minimum: 1, maximum: LIMITS.batchRecords}),
+  ),
+});
 
 /** `GET /products/changes?cursor=`. With no cursor, the whole catalogue. */
 export const ProductChanges = Type.Object({

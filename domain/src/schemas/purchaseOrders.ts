@@ -6,6 +6,7 @@ import {
   Day,
   ErrorReply,
   Id,
+  Name,
   Nullable,
   OneOf,
   PageQuery,
@@ -70,18 +71,19 @@ export const ReceiveConflict = Type.Object({
 });
 export type ReceiveConflict = Static<typeof ReceiveConflict>;
 
+/** A new line needs `product_id` and `ordered`. */
 export const PurchaseLineInput = Type.Object({
   id: Id,
-  product_id: Id,
+  product_id: Type.Optional(Id),
   variant_id: Type.Optional(Nullable(Id)),
-  ordered: Type.Integer({minimum: 1, maximum: LIMITS.quantity}),
+  ordered: Type.Optional(Type.Integer({minimum: 1, maximum: LIMITS.quantity})),
 });
 export type PurchaseLineInput = Static<typeof PurchaseLineInput>;
 
 /** `PUT /office/purchase-orders/{id}`. A new one needs all three fields. */
 export const PurchaseOrderInput = Type.Partial(
   Type.Object({
-    supplier: Text(LIMITS.name, 1),
+    supplier: Name,
     expected_date: Day,
     lines: Type.Array(PurchaseLineInput, {
       minItems: 1,

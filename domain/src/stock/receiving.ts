@@ -58,7 +58,7 @@ export function receiptProblem(
   const over = shortfalls.findIndex(shortfall => shortfall < 0);
   if (over >= 0) {
     return {
-      field: `lines[${over}].received`,
+      field: `lines.${over}.received`,
       message: 'is above the ordered quantity',
     };
   }

@@ -1,3 +1,8 @@
+import {counts} from '../counts/collection';
+import {refusedDeliveries} from '../delivery/refused';
+import {cheques, payments, receivables} from '../ledger/collections';
+import {photos} from '../photos/collection';
+import {purchaseOrders} from '../receiving/collection';
 import type {Collection, Writable} from './collection';
 import {customers} from './customers';
 import {orders} from './orders/collection';
@@ -12,4 +17,11 @@ export const COLLECTIONS: readonly (AnyCollection | AnyWritable)[] = [
   customers,
   products,
   orders,
+  purchaseOrders,
+  receivables,
+  cheques,
+  payments,
+  counts,
+  photos,
+  refusedDeliveries,
 ];

@@ -4,6 +4,7 @@ import type {Write} from '../context';
 import {insertRows, isAnyOf} from '../db/rows';
 import type {MovementReason, StockItem} from '../db/tables';
 import {conflict} from '../errors';
+import {notifyLowStock} from '../notifications/lowStock';
 
 export interface Move extends StockItem {
   change: number;
@@ -44,10 +45,10 @@ export async function moveStock(
   reason: MovementReason,
   sourceId: string,
   moves: readonly Move[],
-): Promise<LevelChange[]> {
+): Promise<void> {
   const real = moves.filter(move => move.change !== 0);
   if (real.length === 0) {
-    return [];
+    return;
   }
   const productIds = [...new Set(real.map(move => move.product_id))];
   const changes = applyMoves(await lockLevels(write, productIds), real);
@@ -65,7 +66,7 @@ export async function moveStock(
     write,
     productIds.map(id => ({collection: 'products', id, action: 'stock'})),
   );
-  return changes;
+  await notifyLowStock(write, changes);
 }
 
 /** Creates the levels of new products and variants, each `change` being the opening stock. */

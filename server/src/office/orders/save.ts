@@ -2,6 +2,7 @@ import {isOpen, type OfficeOrderInput} from '@wfs/domain';
 import {recordChanges} from '../../changes/record';
 import type {Write} from '../../context';
 import {byId, groupBy, isAnyOf, loadRows, upsertRows} from '../../db/rows';
+import {notifyNewOrders} from '../../notifications/newOrders';
 import {IMPORTED} from '../../orders/changes';
 import {announceOrders} from '../../orders/update';
 import type {WithId} from '../collection';
@@ -99,6 +100,7 @@ async function announce(write: Write, plans: OrderPlan[]): Promise<void> {
 
   await announceOrders(write, 'created', created);
   await announceOrders(write, 'updated', updated);
+  await notifyNewOrders(write, created);
   await recordChanges(
     write,
     history.map(({id}) => ({collection: 'orders', id, action: IMPORTED})),

@@ -21,7 +21,7 @@ export const products: Collection<OfficeProduct> &
   save: saveProducts,
 };
 
-const stock = sql<number>`(
+export const stock = sql<number>`(
   select sum(quantity)::bigint from stock_levels l
   where l.company_id = products.company_id and l.product_id = products.id)`;
 

@@ -1,0 +1,45 @@
+import {can, canSeeOrder, type DeliveryPhoto, type Page} from '@wfs/domain';
+import type {Actor} from '../context';
+import type {ListQuery} from '../db/lists';
+import {related} from '../db/related';
+import {loadRows} from '../db/rows';
+import type {Db} from '../db/tables';
+import {notFound} from '../errors';
+import {photos} from './collection';
+
+function seesPhotos(actor: Actor, order: {driver_id: string | null}): boolean {
+  return can(actor, 'office') || canSeeOrder(actor, order);
+}
+
+export async function listOrderPhotos(
+  db: Db,
+  actor: Actor,
+  orderId: string,
+  query: ListQuery,
+): Promise<Page<DeliveryPhoto>> {
+  const order = (await loadRows({db, actor}, 'orders', [orderId])).get(orderId);
+  if (!order || !seesPhotos(actor, order)) {
+    throw notFound('Order');
+  }
+  return photos.list(db, actor, {...query, order_id: orderId});
+}
+
+export async function readJpeg(
+  db: Db,
+  actor: Actor,
+  id: string,
+): Promise<Buffer> {
+  const photo = await db
+    .selectFrom('photos')
+    .select([
+      'jpeg',
+      related('photos.order_id', 'orders', 'driver_id').as('driver_id'),
+    ])
+    .where('company_id', '=', actor.company_id)
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (!photo || !seesPhotos(actor, photo)) {
+    throw notFound('Photo');
+  }
+  return photo.jpeg;
+}
