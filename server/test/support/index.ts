@@ -1,10 +1,12 @@
-import {afterAll, afterEach, beforeAll, describe} from 'vitest';
-import {POSTGRES_URL, type DatabaseKind} from './databases';
+import {afterAll, afterEach, beforeAll, describe, onTestFinished} from 'vitest';
+import {createStorage, POSTGRES_URL, type DatabaseKind} from './databases';
+import {endProcesses} from './process';
 import {startServer, type ServerOptions, type TestServer} from './server';
 
 export * from './client';
 export * from './company';
 export * from './databases';
+export * from './process';
 export * from './server';
 
 /** Runs a suite against one server, which is ready once the suite's hooks and tests run. */
@@ -36,4 +38,22 @@ export function onEachDatabase(
 ) {
   onDatabase('embedded', title, suite, options);
   onDatabase('postgres', title, suite, options);
+}
+
+/** An empty database for the running test, removed afterwards along with the test's processes. */
+export async function storageForTest(kind: DatabaseKind) {
+  const storage = await createStorage(kind);
+  onTestFinished(() => endProcesses().then(storage.remove));
+  return storage;
+}
+
+/** Runs a suite once for each kind of database, without starting a server. */
+export function forEachKind(
+  title: string,
+  suite: (kind: DatabaseKind) => void,
+) {
+  describe(`${title} (embedded)`, () => suite('embedded'));
+  describe.skipIf(!POSTGRES_URL)(`${title} (postgres)`, () =>
+    suite('postgres'),
+  );
 }
