@@ -1,0 +1,12 @@
+import {authRoutes} from './auth';
+import {orderRoutes} from './orders';
+
+/**
+ * By method and path. `needs` lists permissions of which any will do: none for
+ * whoever is signed in, and null for anyone. `answer` gets
+ * `{world, user, token, params, query, body}`.
+ */
+export const ROUTES = {
+  ...authRoutes,
+  ...orderRoutes,
+};

@@ -1,0 +1,3 @@
+// One file, so that all the stories share one server.
+import './stories/accounts';
+import './stories/orders';
