@@ -1,7 +1,7 @@
 import type {ErrorObject} from '@fastify/ajv-compiler';
 import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
-import {DatabaseUnavailable, isUnreadableValue} from '../db/failures';
-import {ApiError, badInput} from '../errors';
+import {DatabaseUnavailable} from '../db/failures';
+import {ApiError} from '../errors';
 import {explainInvalid} from './validation';
 
 /** Gives every failure the form `{code, message}`. */
@@ -28,9 +28,6 @@ function toApiError(error: FastifyError, request: FastifyRequest): ApiError {
   }
   if (validation?.[0]) {
     return explainInvalid(validation[0] as ErrorObject, validationContext);
-  }
-  if (isUnreadableValue(error)) {
-    return badInput('body', 'holds a value that cannot be stored.');
   }
   if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
     const megabytes = request.routeOptions.bodyLimit / 2 ** 20;

@@ -33,7 +33,6 @@ export type RouteEntry = Pick<RouteOptions, 'method' | 'url' | 'schema'> & {
 };
 
 declare module 'fastify' {
-  // eslint-disable-next-line @typescript-eslint/no-shadow -- this augments it
   interface FastifyInstance {
     db: Db;
     now: () => Date;

@@ -17,8 +17,7 @@ function tidy(
   _schema: unknown,
   place?: Place,
 ): true {
-  // A property's name is validated too, but has no place of its own.
-  if (place?.parentData[place.parentDataProperty] === text) {
+  if (place) {
     place.parentData[place.parentDataProperty] =
       kind === 'uuid'
         ? text.toLowerCase()
@@ -29,8 +28,16 @@ function tidy(
 
 /** Has every string tidied, and unknown fields dropped, so that a record read can be sent back. */
 function forInput(schema: unknown): object {
-  return JSON.parse(JSON.stringify(schema), (_key, value: unknown) => {
+  return JSON.parse(JSON.stringify(schema), (key, value: unknown) => {
     const node = (value ?? {}) as Record<string, unknown>;
+    // A property's name cannot be rewritten, so it must be tidy already.
+    if (key === 'propertyNames') {
+      return {
+        ...node,
+        tidy: undefined,
+        allOf: [{pattern: '^\\P{Surrogate}*$'}],
+      };
+    }
     if ([node.type].flat().includes('string')) {
       return {...node, tidy: node.format ?? 'text'};
     }

@@ -35,10 +35,14 @@ export async function setUpLive(app: App, database: Database): Promise<void> {
     preClose: async () =>
       connections.forEach(connection => connection.close(CLOSE.goingAway)),
   });
-  app.get('/live', {websocket: true, config: {access: 'public'}}, socket => {
-    const connection = new Connection(socket);
-    connections.add(connection);
-    connection.onClose(() => connections.delete(connection));
-    hub.accept(connection);
-  });
+  app.get(
+    '/live',
+    {websocket: true, schema: {hide: true}, config: {access: 'public'}},
+    socket => {
+      const connection = new Connection(socket);
+      connections.add(connection);
+      connection.onClose(() => connections.delete(connection));
+      hub.accept(connection);
+    },
+  );
 }
