@@ -1,0 +1,113 @@
+import {randomUUID} from 'node:crypto';
+import {once} from 'node:events';
+import {request} from 'node:http';
+import {expect, test, vi} from 'vitest';
+import {version} from '../../package.json';
+import {
+  apiClient,
+  enterCompany,
+  forEachKind,
+  INIT,
+  ok,
+  runCommand,
+  signIn,
+  spawnServer,
+  storageForTest,
+} from './support';
+
+const oneLine = text => ({
+  code: 1,
+  stderr: expect.stringMatching(new RegExp(`^.*${text}.*\n$`)),
+});
+
+test('--version and --help answer', async () => {
+  expect((await runCommand(['--version'])).stdout).toBe(`${version}\n`);
+  expect((await runCommand(['serve', '--help'])).stdout).toContain(
+    'DATABASE_URL',
+  );
+});
+
+test.each([
+  ['PORT', ['serve'], {PORT: 'eighty'}],
+  ['DATABASE_URL', ['serve'], {DATABASE_URL: 'mysql://user:secret@localhost'}],
+  ['TRUST_PROXY', ['serve'], {TRUST_PROXY: 'true'}],
+  ['DEMO_PASSWORD', ['demo'], {HOST: '0.0.0.0', DEMO_PASSWORD: ''}],
+  ['OWNER_PASSWORD', INIT, {OWNER_PASSWORD: ''}],
+  ['--code', [...INIT, '--code', 'A B'], {}],
+  ['--time-zone', [...INIT, '--time-zone', 'Berlin'], {}],
+])('a bad %s gets one clear line', async (name, args, env) => {
+  expect(await runCommand(args, env)).toMatchObject(oneLine(name));
+});
+
+forEachKind('commands', kind => {
+  async function startAcme() {
+    const {env} = await storageForTest(kind);
+    expect(await runCommand(INIT, env)).toMatchObject({code: 0, stderr: ''});
+    const server = await spawnServer(env);
+    return {env, server, company: await enterCompany(server.url, 'acme')};
+  }
+
+  test('what was acknowledged, and a lockout, survive kill -9', async () => {
+    const {env, server, company} = await startAcme();
+    const order = await company.addDispatchedOrder();
+    const guess = {company_code: 'ACME', username: 'guess', password: 'wrong'};
+    await Promise.all(
+      [1, 2, 3, 4, 5].map(() => company.owner.post('/auth/login', guess)),
+    );
+    const second = await runCommand(['serve'], {
+      ...env,
+      PORT: new URL(server.url).port,
+    });
+    expect(second).toMatchObject(
+      oneLine(kind === 'embedded' ? 'in use by another process' : 'Set PORT'),
+    );
+    await server.stop('SIGKILL');
+
+    const owner = apiClient((await spawnServer(env)).url, company.owner.token);
+    expect(await owner.read(`/orders/${order.id}`)).toEqual(order);
+    expect(
+      (await owner.read(`/office/products/${order.lines[0].product_id}`)).stock,
+    ).toBe(94);
+    expect((await owner.post('/auth/login', guess)).body.code).toBe('locked');
+  });
+
+  test('shutdown finishes a request in flight, and the owner can then reset the password', async () => {
+    const {
+      env,
+      server,
+      company: {owner},
+    } = await startAcme();
+    const socket = await owner.live();
+    const slow = request(`${server.url}/office/customers/${randomUUID()}`, {
+      method: 'PUT',
+      headers: {
+        authorization: `Bearer ${owner.token}`,
+        'content-type': 'application/json',
+        expect: '100-continue',
+      },
+    });
+    await once(slow, 'continue');
+    const stopped = server.stop();
+    await vi.waitUntil(
+      () => server.output.stdout.includes('shutting down'),
+      30_000,
+    );
+    expect(await socket.closed).toBe(1001);
+    const [response] = await once(slow.end('{"name":"Last"}'), 'response');
+    expect(response.resume().statusCode).toBe(200);
+    expect(await stopped).toMatchObject({code: 0, stderr: ''});
+
+    expect(await runCommand(INIT, env)).toMatchObject(
+      oneLine('already exists'),
+    );
+    const password = 'a new password';
+    const reset = await runCommand(
+      ['reset-password', '--code', 'acme', '--user', 'Owner'],
+      {...env, OWNER_PASSWORD: password},
+    );
+    expect(reset.code).toBe(0);
+    const {url} = await spawnServer(env);
+    expect((await apiClient(url, owner.token).get('/me')).status).toBe(401);
+    await signIn(url, {...owner.credentials, password});
+  });
+});
