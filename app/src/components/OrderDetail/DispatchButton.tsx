@@ -5,6 +5,7 @@ import {palette} from '../../constants/theme';
 import {
   dispatchOrder,
   selectDispatchBlocker,
+  selectDispatchWarning,
 } from '../../features/orders/dispatchOrder';
 import {useDispatcher, useSelect} from '../../store/hooks';
 import {AppText} from '../ui/AppText';
@@ -22,11 +23,11 @@ export function DispatchButton({orderId}: {orderId: string}): ReactElement {
     'id',
     'number',
     'version',
-    'driver_id',
     'line_count',
     'ready_count',
   );
   const blocker = useSelect(state => selectDispatchBlocker(state, orderId));
+  const warning = useSelect(state => selectDispatchWarning(state, orderId));
   const [asking, setAsking] = useState<Seen | null>(null);
   const [busy, setBusy] = useState(false);
   const toPick = order.line_count - order.ready_count;
@@ -52,13 +53,13 @@ export function DispatchButton({orderId}: {orderId: string}): ReactElement {
           note={blocker}
           disabled={blocker !== null}
           busy={busy}
-          onPress={() => (order.driver_id ? send(order) : setAsking(order))}
+          onPress={() => (warning ? setAsking(order) : send(order))}
         />
       )}
       {asking && (
         <Sheet
-          title="No driver is assigned"
-          message="No driver will see this order until the office assigns one. That is fine for a pick-up or a courier."
+          title="Before it leaves"
+          message={warning}
           onClose={() => setAsking(null)}>
           <Button
             look="brand"

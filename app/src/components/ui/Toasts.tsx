@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {AccessibilityInfo, Pressable, StyleSheet} from 'react-native';
+import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfigParams} from 'react-native-toast-message';
 import {palette, radii} from '../../constants/theme';
@@ -8,8 +8,8 @@ import {AppText} from './AppText';
 
 const LEVELS = {
   success: {color: palette.success, shownMs: 2_500},
-  info: {color: palette.accent, shownMs: 5_000},
-  error: {color: palette.danger, shownMs: 8_000},
+  info: {color: palette.accent, shownMs: 4_000},
+  error: {color: palette.danger, shownMs: 7_000},
 };
 
 export function showToast(notice: Notice): void {
@@ -26,17 +26,14 @@ export function showToast(notice: Notice): void {
 function drawNotice({
   props: {level, title, detail},
   isVisible,
-  hide,
 }: ToastConfigParams<Notice>): ReactElement | null {
   return isVisible ? (
-    <Pressable
+    <View
       role="alert"
-      tabIndex={-1}
-      onPress={() => hide()}
       style={[styles.notice, {borderLeftColor: LEVELS[level].color}]}>
       <AppText weight="semibold">{title}</AppText>
       {detail ? <AppText color={palette.inkMuted}>{detail}</AppText> : null}
-    </Pressable>
+    </View>
   ) : null;
 }
 
@@ -55,9 +52,9 @@ export function Toasts(): ReactElement {
 const styles = StyleSheet.create({
   notice: {
     alignSelf: 'stretch',
-    // Leaves the Back button in reach.
-    marginLeft: 66,
-    marginRight: 8,
+    // A toast takes no tap away from what is under it.
+    pointerEvents: 'none',
+    marginHorizontal: 8,
     padding: 12,
     borderLeftWidth: 5,
     borderRadius: radii.control,

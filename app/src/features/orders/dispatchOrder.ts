@@ -17,6 +17,22 @@ export function selectDispatchBlocker(
   return selectWritesTo(state, orderId).length > 0 ? 'Taps waiting' : null;
 }
 
+/** What the user should know before the order leaves. Empty when all is well. */
+export function selectDispatchWarning(
+  state: AppState,
+  orderId: string,
+): string {
+  const putBack = Object.values(state.memos[orderId]?.putBack ?? {});
+  return [
+    putBack.length > 0 &&
+      `Take out what the office removed: ${putBack.map(line => `${line.quantity} × ${line.name}`).join(', ')}.`,
+    !state.orders.byId[orderId]?.driver_id &&
+      'No driver is assigned, so no driver will see this order. That is fine for a pick-up or a courier.',
+  ]
+    .filter(Boolean)
+    .join('\n\n');
+}
+
 /** Never queued: goods leave only on the server's word, for the version that the user saw. */
 export const dispatchOrder =
   ({

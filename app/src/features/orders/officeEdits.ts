@@ -1,4 +1,5 @@
 import {variantLabel, type Order, type OrderLine} from '@wfs/domain';
+import {countOf} from '../../utils/numbers';
 import {linesById} from './merge';
 
 /** What the office did to a line. It is news until the line's `rev` moves on. */
@@ -48,4 +49,20 @@ export function findOfficeEdits(shown: Order, next: Order): OfficeEdits | null {
         edits: Object.fromEntries(edits),
         putBack: Object.fromEntries(putBack.map(line => [line.id, line])),
       };
+}
+
+/** Empty when there is nothing to tell. */
+export function describeEdits(
+  found: OfficeEdits | null | undefined,
+  notesChanged: boolean,
+): string {
+  const putBack = Object.keys(found?.putBack ?? {}).length;
+  const toCheck = Object.keys(found?.edits ?? {}).length;
+  return [
+    putBack > 0 && `${countOf(putBack, 'line')} to put back`,
+    toCheck > 0 && `${countOf(toCheck, 'line')} to check`,
+    notesChanged && 'New notes',
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }

@@ -1,14 +1,15 @@
 import type {Order, OrderMessage} from '@wfs/domain';
+import {selectWritesTo} from '../outbox/selectors';
 import type {AppThunk} from '../state';
 import {officeEdited} from './memosSlice';
 import {mergeOrder, mergeReadiness} from './merge';
-import {findOfficeEdits} from './officeEdits';
+import {describeEdits, findOfficeEdits} from './officeEdits';
 import {ordersStored, orderWanted} from './ordersSlice';
 import {selectShownOrder} from './shownOrder';
 
 export const receiveOrders =
   (orders: Order[]): AppThunk =>
-  (dispatch, getState) => {
+  (dispatch, getState, {toast}) => {
     const before = getState();
     const merged = orders.map(order =>
       mergeOrder(before.orders.byId[order.id], order),
@@ -18,6 +19,19 @@ export const receiveOrders =
       const found = shown && findOfficeEdits(shown, order);
       if (found) {
         dispatch(officeEdited({orderId: order.id, ...found}));
+      }
+      // The change may be scrolled out of sight. Waiting taps bring their own toast.
+      const detail = shown && describeEdits(found, shown.notes !== order.notes);
+      if (
+        detail &&
+        before.orders.onScreen.includes(order.id) &&
+        selectWritesTo(before, order.id).length === 0
+      ) {
+        toast({
+          level: 'info',
+          title: `The office changed order ${order.number}`,
+          detail,
+        });
       }
     }
     dispatch(ordersStored(merged));
