@@ -22,3 +22,6 @@ export * from './stock/productMatching';
 export * from './stock/receiving';
 export * from './contact/directions';
 export * from './contact/phones';
+export * from './typed/day';
+export * from './typed/money';
+export type * from './typed/parsed';
