@@ -10,8 +10,8 @@ export const CountBody = Type.Object({
   variant_id: Type.Optional(Nullable(Id)),
   counted: Type.Integer({minimum: 0, maximum: LIMITS.quantity}),
   previous: Type.Integer({
-    minimum: -(2 ** 31),
-    maximum: 2 ** 31 - 1,
+    minimum: Number.MIN_SAFE_INTEGER,
+    maximum: Number.MAX_SAFE_INTEGER,
     description: 'The level that the counter saw.',
   }),
 });

@@ -80,7 +80,7 @@ export const PurchaseLineInput = Type.Object({
 });
 export type PurchaseLineInput = Static<typeof PurchaseLineInput>;
 
-/** `PUT /office/purchase-orders/{id}`. A new one needs all three fields. */
+/** `PUT /office/purchase-orders/{id}`. A new one needs `supplier`, `expected_date` and `lines`. */
 export const PurchaseOrderInput = Type.Partial(
   Type.Object({
     supplier: Name,
@@ -89,6 +89,7 @@ export const PurchaseOrderInput = Type.Partial(
       minItems: 1,
       maxItems: LIMITS.orderLines,
     }),
+    status: OneOf(PURCHASE_STATUSES),
   }),
 );
 export type PurchaseOrderInput = Static<typeof PurchaseOrderInput>;

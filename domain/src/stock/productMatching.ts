@@ -68,20 +68,22 @@ export function findByBarcode<Product extends Findable>(
   return products.flatMap(product => matchBarcode(product, scanned) ?? []);
 }
 
+/**
+ * A keyboard-style scanner types into the search box. Every spelling of a barcode
+ * is found as words within the stored one, except a GTIN-14 with its extra zero.
+ */
+export function productSearchTerm(typed: string): string {
+  const code = normalizeBarcode(typed);
+  return typed.replace(/\s/g, '') === `0${code}` ? code : typed;
+}
+
 /** `GET /products?q=` over a cached catalogue, keeping its order. */
 export function searchProducts<Product extends Findable>(
   products: readonly Product[],
   typed: string,
 ): Matched<Product>[] {
-  const words = searchWords(typed);
-  const code = foldText(normalizeBarcode(typed));
-  const found: Matched<Product>[] = [];
-  for (const product of products) {
-    const text = cachedSearchText(product);
-    const scanned = text.includes(code) && matchBarcode(product, typed);
-    if (scanned || matchesWords(text, words)) {
-      found.push(scanned || product);
-    }
-  }
-  return found;
+  const words = searchWords(productSearchTerm(typed));
+  return products
+    .filter(product => matchesWords(cachedSearchText(product), words))
+    .map(product => matchBarcode(product, typed) ?? product);
 }

@@ -4,11 +4,11 @@ import type {
   DeliveryPhoto,
   DeviceToken,
   DueRow,
-  NotificationMessage,
   PurchaseOrder,
   RefusedDelivery,
 } from '@wfs/domain';
 import type {Generated} from 'kysely';
+import type {Notification} from '../notifications/audience';
 import type {CompanyRow, StockItem} from './tables';
 
 export interface PurchaseOrderRow
@@ -26,14 +26,6 @@ export interface PurchaseLineRow extends CompanyRow, StockItem {
 export interface LedgerRow extends CompanyRow {
   customer_id: string;
   amount: string;
-}
-
-export interface NotificationRow
-  extends CompanyRow, Omit<NotificationMessage, 'type'> {
-  user_id: string;
-  /** Formatted money, kept apart from `body` because it needs `view_finance`. */
-  amount: string | null;
-  created_at: string;
 }
 
 type Due = Pick<DueRow, 'kind' | 'due_date'>;
@@ -56,7 +48,12 @@ declare module './tables' {
     /** A view of the unpaid receivables and the pending cheques. */
     dues: LedgerRow & Due;
     announced_dues: CompanyRow & Due;
-    notifications: NotificationRow & {seq: Generated<number>};
+    notifications: Notification & {
+      seq: Generated<number>;
+      company_id: string;
+      user_id: string;
+      created_at: string;
+    };
     device_tokens: DeviceToken & {company_id: string};
   }
 }

@@ -1,8 +1,16 @@
-import {canDeliver} from '@wfs/domain';
-import type {Write} from '../context';
+import {can, canDeliver, canSeeOrder} from '@wfs/domain';
+import type {Actor, Write} from '../context';
 import type {OrderRow} from '../db/tables';
 import {notFound} from '../errors';
 import {lockOrder} from '../orders/update';
+
+/** Who may see a delivery's result and photos. */
+export function seesDelivery(
+  actor: Actor,
+  order: {driver_id: string | null},
+): boolean {
+  return can(actor, 'office') || canSeeOrder(actor, order);
+}
 
 /**
  * Locks an order that the user may deliver, or once could: a driver who was out

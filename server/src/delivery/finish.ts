@@ -1,6 +1,4 @@
 import {
-  can,
-  canSeeOrder,
   coverageProblem,
   deliveryRefusal,
   withDelivery,
@@ -15,7 +13,7 @@ import {readOrder} from '../orders/read';
 import {advanceOrder} from '../orders/update';
 import {moveStock} from '../stock/levels';
 import {applyOnce, receiptFor} from '../writes/applyOnce';
-import {lockDelivery} from './access';
+import {lockDelivery, seesDelivery} from './access';
 import {keepRefusedDelivery} from './refused';
 
 export async function finishDelivery(
@@ -35,8 +33,7 @@ export async function finishDelivery(
 
   const order = await readOrder(context.db, actor, id);
   if (outcome) {
-    const visible = can(actor, 'office') || canSeeOrder(actor, order);
-    throw conflict(outcome, visible ? {order} : {});
+    throw conflict(outcome, seesDelivery(actor, order) ? {order} : {});
   }
   return order;
 }

@@ -9,17 +9,19 @@ import {orderCustomerName, related, relatedHoldsWords} from '../db/related';
 import {insertRows} from '../db/rows';
 import type {Collection} from '../office/collection';
 
-/** Keeps a late result for the office, unless the order already says the same. */
+/** Keeps a late result for the office, unless it only repeats the one recorded. */
 export async function keepRefusedDelivery(
   write: Write,
   stored: Order,
   reported: Order,
   refusal: Refusal,
 ): Promise<Refusal> {
-  const isNews = reported.lines.some(
-    (line, at) => line.delivery_result !== stored.lines[at]?.delivery_result,
-  );
-  if (!isNews) {
+  const isRepeat =
+    refusal.code === 'finished' &&
+    reported.lines.every(
+      (line, at) => line.delivery_result === stored.lines[at]?.delivery_result,
+    );
+  if (isRepeat) {
     return refusal;
   }
   const id = randomUUID();

@@ -1,13 +1,14 @@
-import type {OrderMessage, ServerMessage} from '@wfs/domain';
+import type {OrderMessage} from '@wfs/domain';
 import {CHANNEL} from '../db/database';
 import {prepared} from '../db/prepared';
 import type {Db} from '../db/tables';
+import type {Notification} from '../notifications/audience';
 
 export type LiveEvent =
   /** To those who may see the order. `drivers` also holds one who has just lost it. */
   | {kind: 'order'; drivers: (string | null)[]; message: OrderMessage}
-  /** To every socket of one user. */
-  | {kind: 'user'; user_id: string; message: ServerMessage}
+  /** To those who want its kind. */
+  | {kind: 'notification'; notification: Notification}
   /** The user's record changed, or one of their tokens was revoked. */
   | {kind: 'account'; user_id: string}
   /** The change feed has more. An order event says so too. */

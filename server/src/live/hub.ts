@@ -8,6 +8,7 @@ import type {FastifyBaseLogger} from 'fastify';
 import type {Authenticator} from '../auth/authenticator';
 import type {Actor} from '../context';
 import {ApiError} from '../errors';
+import {offer} from '../notifications/audience';
 import {CLOSE, SOCKET_LIMITS, type Connection} from './connection';
 import type {CompanyEvent} from './events';
 
@@ -90,12 +91,10 @@ export class Hub {
         return this.hintOffice(companyId);
       case 'changes':
         return this.hintOffice(companyId);
-      case 'user':
-        return this.broadcast(
-          companyId,
-          event.message,
-          ({id}) => id === event.user_id,
-        );
+      case 'notification':
+        return this.companies
+          .get(companyId)
+          ?.forEach(member => offer(member, event.notification));
       case 'account':
         for (const member of this.companies.get(companyId) ?? []) {
           if (member.actor.id === event.user_id) {

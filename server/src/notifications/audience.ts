@@ -4,9 +4,14 @@ import {
   type Permission,
   type User,
 } from '@wfs/domain';
-import type {NotificationRow} from '../db/fieldTables';
+import type {LiveClient} from '../live/hub';
 
 export type Kind = NotificationMessage['kind'];
+
+export interface Notification extends Omit<NotificationMessage, 'type'> {
+  /** Formatted money, kept apart from `body` because it needs `view_finance`. */
+  amount: string | null;
+}
 
 type Recipient = Pick<User, 'permissions' | 'push_prefs'>;
 
@@ -22,16 +27,14 @@ export function wants(user: Recipient, kind: Kind): boolean {
   return user.push_prefs[kind] && can(user, ...AUDIENCES[kind]);
 }
 
-export function messageFor(
-  user: Recipient,
-  {id, kind, target_id, title, body, amount}: NotificationRow,
-): NotificationMessage {
-  return {
-    type: 'notification',
-    id,
-    kind,
-    target_id,
-    title,
-    body: amount && can(user, 'view_finance') ? `${body}: ${amount}` : body,
-  };
+/** Sends it by the user's permissions and toggles as they are now. */
+export function offer(
+  {actor, send}: LiveClient,
+  {id, kind, target_id, title, body, amount}: Notification,
+): void {
+  if (wants(actor, kind)) {
+    const shown =
+      amount && can(actor, 'view_finance') ? `${body}: ${amount}` : body;
+    send({type: 'notification', id, kind, target_id, title, body: shown});
+  }
 }

@@ -1,7 +1,7 @@
 import {sql} from 'kysely';
 import type {Actor, Context} from '../context';
 import type {LiveClient} from '../live/hub';
-import {KINDS, messageFor, wants} from './audience';
+import {KINDS, offer, wants} from './audience';
 
 const KEPT_MS = 7 * 24 * 3_600_000;
 
@@ -12,11 +12,12 @@ function oldestKept({now}: Context): string {
   return new Date(now().getTime() - KEPT_MS).toISOString();
 }
 
-/** Sends what the user's app has not had yet, by the user's permissions and toggles as they are now. */
+/** Sends what the user's app has not had yet. */
 export async function sendWaiting(
   context: Context,
-  {actor, send}: LiveClient,
+  client: LiveClient,
 ): Promise<void> {
+  const {actor} = client;
   const kinds = KINDS.filter(kind => wants(actor, kind));
   const newest = await context.db
     .selectFrom('notifications')
@@ -28,7 +29,7 @@ export async function sendWaiting(
     .orderBy('seq', 'desc')
     .limit(MOST_ON_HELLO)
     .execute();
-  newest.reverse().forEach(row => send(messageFor(actor, row)));
+  newest.reverse().forEach(row => offer(client, row));
 }
 
 /** The ids are as a socket sent them, so they are compared as text. */

@@ -1,16 +1,15 @@
 import {randomUUID} from 'node:crypto';
-import type {NotificationRow} from '../db/fieldTables';
 import {insertRows} from '../db/rows';
 import type {Db} from '../db/tables';
 import {publish} from '../live/events';
-import {messageFor, wants, type Kind} from './audience';
+import {wants, type Kind, type Notification} from './audience';
 
-export type Notice = Pick<NotificationRow, 'target_id' | 'title' | 'body'> & {
+type Notice = Pick<Notification, 'target_id' | 'title' | 'body'> & {
   amount?: string;
 };
 
 /** Past this many at once, as in an import, one notification stands for the rest. */
-const MOST_AT_ONCE = 20;
+const MOST_AT_ONCE = 50;
 
 const PLURALS: Record<Kind, string> = {
   new_order: 'new orders',
@@ -48,33 +47,28 @@ export async function raise(
     .where('active', '=', true)
     .execute();
   const audience = staff.filter(user => wants(user, kind));
-  const copies = condense(kind, notices).flatMap(notice =>
-    audience.map(user => ({
-      user,
-      row: {
-        ...notice,
-        amount: notice.amount ?? null,
-        company_id: companyId,
-        user_id: user.id,
-        id: randomUUID(),
-        kind,
-        created_at: at,
-      },
-    })),
-  );
+  const notifications = condense(kind, notices).map(notice => ({
+    amount: null,
+    ...notice,
+    id: randomUUID(),
+    kind,
+  }));
 
   await insertRows(
     db,
     'notifications',
-    copies.map(copy => copy.row),
+    notifications.flatMap(notification =>
+      audience.map(user => ({
+        ...notification,
+        company_id: companyId,
+        user_id: user.id,
+        created_at: at,
+      })),
+    ),
   );
   await publish(
     db,
     companyId,
-    copies.map(({user, row}) => ({
-      kind: 'user',
-      user_id: user.id,
-      message: messageFor(user, row),
-    })),
+    notifications.map(notification => ({kind: 'notification', notification})),
   );
 }

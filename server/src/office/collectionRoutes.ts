@@ -1,12 +1,13 @@
 import {LIMITS, type Permission} from '@wfs/domain';
-import {Id, IdParams, OfficeQuery, Page} from '@wfs/domain/schemas';
+import {ErrorReply, Id, IdParams, OfficeQuery, Page} from '@wfs/domain/schemas';
 import {Type} from 'typebox';
 import type {Actor} from '../context';
-import {ApiError, notFound} from '../errors';
+import {ApiError} from '../errors';
 import type {Access, App} from '../http/types';
 import {readRecords, saveRecords} from './collection';
 import type {AnyCollection, AnyWritable} from './collections';
 import {within} from './input';
+import {readRecord} from './readRecord';
 
 export function officeAccess(...others: (Permission | undefined)[]): Access {
   return {allOf: ['office', ...others.filter(other => other !== undefined)]};
@@ -41,15 +42,7 @@ export function addReadRoutes(app: App, collection: AnyCollection): void {
         response: {200: item},
       },
     },
-    async ({actor, params}) => {
-      const [record] = await readRecords(app.db, actor, collection, [
-        params.id,
-      ]);
-      if (!record) {
-        throw notFound('Record');
-      }
-      return record;
-    },
+    ({actor, params}) => readRecord(app.db, actor, collection, params.id),
   );
 }
 
@@ -60,6 +53,11 @@ export function addWriteRoutes(app: App, collection: AnyWritable): void {
     items: Type.Array(Type.Object({id: Id, ...input.properties}), {
       maxItems: LIMITS.batchRecords,
     }),
+  });
+  const singular = name.slice(0, -1).replace('-', '_');
+  const refusal = Type.Object({
+    ...ErrorReply.properties,
+    [singular]: Type.Optional(item),
   });
 
   /** Saves the records and reads them back. A 409 gains the record as it stands. */
@@ -73,7 +71,6 @@ export function addWriteRoutes(app: App, collection: AnyWritable): void {
     } catch (error) {
       if (isAboutItem(error) && error.status === 409) {
         const refused = ids.slice(error.body.item, error.body.item + 1);
-        const singular = name.slice(0, -1).replace('-', '_');
         [error.body[singular]] = await readRecords(
           app.db,
           actor,
@@ -96,7 +93,7 @@ export function addWriteRoutes(app: App, collection: AnyWritable): void {
         summary: `Create or update one of the ${name}`,
         params: IdParams,
         body: input,
-        response: {200: item},
+        response: {200: item, 409: refusal},
       },
     },
     async ({actor, params, body}) =>
@@ -111,7 +108,7 @@ export function addWriteRoutes(app: App, collection: AnyWritable): void {
       schema: {
         summary: `Create or update ${name}, all or nothing`,
         body: batch,
-        response: {200: Page(item)},
+        response: {200: Page(item), 409: refusal},
       },
     },
     async ({actor, body}) => {

@@ -4,14 +4,11 @@ import {
   LIMITS,
   OPEN_STATUSES,
   type OrderChanges,
+  type OrderSummary,
+  type Page,
 } from '@wfs/domain';
-import {
-  advanceFeed,
-  cursorExpired,
-  formatMark,
-  parseMark,
-  type Mark,
-} from '../changes/feed';
+import type {Mark} from '../changes/feed';
+import {followFeed, type Step} from '../changes/follow';
 import type {Actor} from '../context';
 import type {ListQuery} from '../db/lists';
 import type {Db} from '../db/tables';
@@ -25,61 +22,35 @@ const CHANGES_PER_READ = 2_000;
 /** The feed's action for an order loaded as history, which no phone needs to cache. */
 export const IMPORTED = 'imported';
 
-interface Step {
-  ids: string[];
-  removed: string[];
-  mark: Mark;
-  /** While the open orders are still being sent: the list's own cursor. */
-  fill?: string | null;
-  more: boolean;
-}
-
-/** A cursor reads `mark.scope`, or `mark.scope.fill` between the pages of the first fill. */
 export async function readOrderChanges(
   db: Db,
   actor: Actor,
   {cursor, limit = LIMITS.pageDefault}: ListQuery,
 ): Promise<OrderChanges> {
-  const scope = can(actor, 'orders') ? 'all' : 'own';
-  const [place = '', cursorScope, fill] = cursor?.split('.') ?? [];
-  const from = cursor ? parseMark(place) : undefined;
-  if (from && cursorScope !== scope) {
-    throw cursorExpired();
-  }
-  const head = await advanceFeed(db, actor.company_id, from);
-  const step =
-    from && !fill
-      ? await changedSince(db, actor, from, head, limit)
-      : await openOrders(db, actor, from ?? head, fill, limit);
-
-  return {
-    items: await readOrders(db, actor, step.ids).then(orders =>
-      orders.filter(order => canSeeOrder(actor, order)),
-    ),
-    removed: step.removed,
-    next: [formatMark(step.mark), scope, step.fill].filter(Boolean).join('.'),
-    more: step.more,
-  };
+  const {ids, ...step} = await followFeed(db, actor.company_id, cursor, {
+    scope: can(actor, 'orders') ? 'all' : 'own',
+    fill: page => openOrders(db, actor, page, limit),
+    changedSince: (from, head) => changedSince(db, actor, from, head, limit),
+  });
+  const orders = await readOrders(db, actor, ids);
+  return {...step, items: orders.filter(order => canSeeOrder(actor, order))};
 }
 
-/** The mark stays where the fill began, so what changes between its pages follows it. */
 async function openOrders(
   db: Db,
   actor: Actor,
-  mark: Mark,
   cursor: string | undefined,
   limit: number,
-): Promise<Step> {
+): Promise<Page<OrderSummary>> {
   const filter = {...visibleTo(actor), statuses: OPEN_STATUSES, cursor, limit};
-  const {items, next} = await listOrders(db, actor, filter);
+  const page = await listOrders(db, actor, filter);
   let lines = 0;
   const fitting =
-    items.findIndex(order => (lines += order.line_count) >= PAGE_LINES) + 1;
-  if (fitting > 0 && fitting < items.length) {
-    return openOrders(db, actor, mark, cursor, fitting);
-  }
-  const ids = items.map(order => order.id);
-  return {ids, removed: [], mark, fill: next, more: Boolean(next ?? cursor)};
+    page.items.findIndex(order => (lines += order.line_count) >= PAGE_LINES) +
+    1;
+  return fitting > 0 && fitting < page.items.length
+    ? openOrders(db, actor, cursor, fitting)
+    : page;
 }
 
 async function changedSince(

@@ -1,15 +1,12 @@
-import {can, canSeeOrder, type DeliveryPhoto, type Page} from '@wfs/domain';
+import type {DeliveryPhoto, Page} from '@wfs/domain';
 import type {Actor} from '../context';
 import type {ListQuery} from '../db/lists';
 import {related} from '../db/related';
 import {loadRows} from '../db/rows';
 import type {Db} from '../db/tables';
+import {seesDelivery} from '../delivery/access';
 import {notFound} from '../errors';
 import {photos} from './collection';
-
-function seesPhotos(actor: Actor, order: {driver_id: string | null}): boolean {
-  return can(actor, 'office') || canSeeOrder(actor, order);
-}
 
 export async function listOrderPhotos(
   db: Db,
@@ -18,7 +15,7 @@ export async function listOrderPhotos(
   query: ListQuery,
 ): Promise<Page<DeliveryPhoto>> {
   const order = (await loadRows({db, actor}, 'orders', [orderId])).get(orderId);
-  if (!order || !seesPhotos(actor, order)) {
+  if (!order || !seesDelivery(actor, order)) {
     throw notFound('Order');
   }
   return photos.list(db, actor, {...query, order_id: orderId});
@@ -38,7 +35,7 @@ export async function readJpeg(
     .where('company_id', '=', actor.company_id)
     .where('id', '=', id)
     .executeTakeFirst();
-  if (!photo || !seesPhotos(actor, photo)) {
+  if (!photo || !seesDelivery(actor, photo)) {
     throw notFound('Photo');
   }
   return photo.jpeg;

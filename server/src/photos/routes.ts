@@ -2,7 +2,7 @@ import multipart from '@fastify/multipart';
 import {DeliveryPhoto, IdParams, Page, PageQuery} from '@wfs/domain/schemas';
 import {Type} from 'typebox';
 import type {Access, App} from '../http/types';
-import {PhotoForm, readPhotoForm} from './form';
+import {FORM_OPTIONS, PhotoForm, readPhotoForm} from './form';
 import {listOrderPhotos, readJpeg} from './read';
 import {storePhoto} from './upload';
 
@@ -11,7 +11,7 @@ const SEES_PHOTOS: Access = {anyOf: ['orders', 'delivery', 'office']};
 const Jpeg = Type.Unsafe<Buffer>({type: 'string', format: 'binary'});
 
 export async function photoRoutes(app: App): Promise<void> {
-  await app.register(multipart);
+  await app.register(multipart, FORM_OPTIONS);
 
   app.post(
     '/orders/:id/photos',

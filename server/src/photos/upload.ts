@@ -1,4 +1,4 @@
-import {randomUUID} from 'node:crypto';
+import {hash, randomUUID} from 'node:crypto';
 import {isInWarehouse, NOT_DISPATCHED, type DeliveryPhoto} from '@wfs/domain';
 import {recordChanges} from '../changes/record';
 import type {Actor, Context} from '../context';
@@ -32,7 +32,7 @@ export async function storePhoto(
   const receipt = receiptFor(actor, client_id, [
     'photo',
     orderId,
-    photo.length,
+    hash('sha256', photo),
   ]);
   const {outcome} = await applyOnce(context, actor, receipt, async write => {
     // A photo travels apart from its result, so it may come after the order has closed.

@@ -1,6 +1,7 @@
 import {
   matchBarcode,
   normalizeBarcode,
+  productSearchTerm,
   type Page,
   type Product,
   type ProductsQuery,
@@ -68,21 +69,23 @@ export async function readProduct(
   return product;
 }
 
-/** A keyboard-style scanner types into the search box, so `q` may be a barcode too. */
 export async function findProducts(
   db: Db,
   actor: Actor,
-  {barcode, q, ...paging}: ProductsQuery,
+  {barcode, q = '', ...paging}: ProductsQuery,
 ): Promise<Page<Product>> {
-  const code = normalizeBarcode(barcode ?? q ?? '');
-  const scanned = code
-    ? await selectByBarcode(db, [actor.company_id, code])
-    : [];
-  const filter =
+  const scanned =
     barcode === undefined
-      ? {q: scanned.length > 0 ? code : q}
-      : {q, ids: scanned.map(product => product.id)};
-  const {items, next} = await products.list(db, actor, {...paging, ...filter});
-  const matched = items.map(item => matchBarcode(item, code) ?? item);
+      ? undefined
+      : await selectByBarcode(db, [
+          actor.company_id,
+          normalizeBarcode(barcode),
+        ]);
+  const {items, next} = await products.list(db, actor, {
+    ...paging,
+    q: productSearchTerm(q),
+    ids: scanned?.map(product => product.id),
+  });
+  const matched = items.map(item => matchBarcode(item, barcode ?? q) ?? item);
   return {items: await withPicked(db, actor, matched), next};
 }

@@ -2,7 +2,7 @@ import {isDeepStrictEqual} from 'node:util';
 import {foldText, receiptRefusal, type PurchaseOrderInput} from '@wfs/domain';
 import type {Actor} from '../context';
 import type {PurchaseLineRow, PurchaseOrderRow} from '../db/fieldTables';
-import {conflict} from '../errors';
+import {badInput, conflict} from '../errors';
 import type {WithId} from '../office/collection';
 import {eachChild, idTaken, required} from '../office/input';
 import {resolveGoods, type Goods} from '../office/products/references';
@@ -36,6 +36,7 @@ export function planPurchase(
   books: PurchaseBooks,
 ): PurchasePlan | null {
   const before = books.orders.get(input.id);
+  checkSentStatus(input, before);
   const supplier = required(
     'supplier',
     input.supplier ?? before?.supplier,
@@ -65,6 +66,16 @@ export function planPurchase(
     throw conflict(refusal);
   }
   return {before, after: {...after, version: after.version + 1}, lines};
+}
+
+/** Ignoring it would leave goods that the office has booked in waiting to be received again. */
+function checkSentStatus(
+  {status = 'awaited'}: Input,
+  stored?: PurchaseOrderRow,
+): void {
+  if (status !== 'awaited' && status !== stored?.status) {
+    throw badInput('status', 'changes only when the goods are received.');
+  }
 }
 
 function buildLines(

@@ -1,3 +1,5 @@
+// As in the core tables, who did something is no foreign key: checking it would lock
+// the user after the order, and the office locks the two the other way round.
 export const field = `
 create index on orders (company_id, delivered_at, id) where status in ('delivered', 'partial');
 create index on changes (former_driver_id, id) where former_driver_id is not null;
@@ -11,8 +13,7 @@ create table refused_deliveries (
   finished_at timestamptz not null,
   lines json not null,
   primary key (company_id, id),
-  foreign key (company_id, order_id) references orders,
-  foreign key (company_id, user_id) references users
+  foreign key (company_id, order_id) references orders
 );
 create index on refused_deliveries (order_id);
 
@@ -24,8 +25,7 @@ create table photos (
   taken_at timestamptz not null,
   jpeg bytea not null,
   primary key (company_id, id),
-  foreign key (company_id, order_id) references orders,
-  foreign key (company_id, taken_by) references users
+  foreign key (company_id, order_id) references orders
 );
 -- A JPEG does not compress any further.
 alter table photos alter jpeg set storage external;
@@ -42,8 +42,7 @@ create table purchase_orders (
   received_at timestamptz,
   received_by uuid,
   search_text text not null,
-  primary key (company_id, id),
-  foreign key (company_id, received_by) references users
+  primary key (company_id, id)
 );
 create index on purchase_orders (company_id, expected_date, id);
 create index on purchase_orders (company_id, status, expected_date, id);
@@ -71,14 +70,13 @@ create table counts (
   product_id uuid not null,
   variant_id uuid,
   counted integer not null,
-  previous integer not null,
+  previous bigint not null,
   user_id uuid not null,
   created_at timestamptz not null,
   client_id uuid not null,
   primary key (company_id, id),
   foreign key (company_id, product_id) references products,
-  foreign key (company_id, variant_id) references variants,
-  foreign key (company_id, user_id) references users
+  foreign key (company_id, variant_id) references variants
 );
 create index on counts (company_id, created_at, id);
 create index on counts (variant_id) where variant_id is not null;
@@ -146,8 +144,7 @@ create table notifications (
   body text not null,
   amount text,
   created_at timestamptz not null,
-  primary key (company_id, user_id, id),
-  foreign key (company_id, user_id) references users
+  primary key (company_id, user_id, id)
 );
 
 create table device_tokens (

@@ -44,7 +44,9 @@ export function resolveGoods(
     sent.variant_id,
     stored?.product_id === product.id ? stored.variant_id : null,
   );
-  if (variantId === null && product.has_variants) {
+  // A closed order may be older than its product's variants, and can still be sent again.
+  const hadNone = stored?.product_id === product.id && !stored.variant_id;
+  if (variantId === null && product.has_variants && !hadNone) {
     throw badInput(
       'variant_id',
       'is required, because this product has variants.',

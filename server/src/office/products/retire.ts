@@ -1,6 +1,7 @@
 import {OPEN_STATUSES} from '@wfs/domain';
 import type {Write} from '../../context';
 import {FOREIGN_KEY_VIOLATION, sqlState} from '../../db/failures';
+import {related} from '../../db/related';
 import {byId, isAnyOf} from '../../db/rows';
 import {conflict} from '../../errors';
 import {lockLevels} from '../../stock/levels';
@@ -35,7 +36,7 @@ export async function retireStockItems(
         {
           code: 'product_in_use',
           message:
-            'A product can gain variants only while it has no stock and no open orders.',
+            'A product can gain variants only while it has no stock, open order or awaited purchase order.',
           field: 'variants',
         },
         {item},
@@ -81,6 +82,18 @@ async function removeOwnLevel(
     .where('o.company_id', '=', actor.company_id)
     .where('o.status', 'in', OPEN_STATUSES)
     .where('l.product_id', '=', productId)
+    .unionAll(
+      db
+        .selectFrom('purchase_lines as l')
+        .select('id')
+        .where('company_id', '=', actor.company_id)
+        .where('product_id', '=', productId)
+        .where(
+          related('l.purchase_order_id', 'purchase_orders', 'status'),
+          '=',
+          'awaited',
+        ),
+    )
     .executeTakeFirst();
   if (ordered) {
     return false;
