@@ -7,7 +7,9 @@ import {
 import type {Services} from '../types/services';
 import {serverApi} from './api/serverApi';
 import {accountSlice, sessionClosed} from './auth/accountSlice';
+import {catalogueSlice} from './catalogue/catalogueSlice';
 import {connectionSlice} from './connection/connectionSlice';
+import {countsSlice} from './counts/countsSlice';
 import {memosSlice} from './orders/memosSlice';
 import {ordersSlice} from './orders/ordersSlice';
 import {outboxSlice} from './outbox/outboxSlice';
@@ -16,7 +18,9 @@ import {preferencesSlice} from './preferences/preferencesSlice';
 const slices = combineSlices(
   serverApi,
   accountSlice,
+  catalogueSlice,
   connectionSlice,
+  countsSlice,
   memosSlice,
   ordersSlice,
   outboxSlice,

@@ -18,6 +18,7 @@ export const linking: LinkingOptions<StackRoutes> = {
       Tabs: {
         screens: {
           Orders: 'orders',
+          Lookup: 'lookup/:productId?',
           Settings: 'settings',
         },
       },

@@ -3,6 +3,7 @@ import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
 export type TabRoutes = {
   Orders: undefined;
+  Lookup: {productId?: string; variantId?: string} | undefined;
   Settings: undefined;
 };
 

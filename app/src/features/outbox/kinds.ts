@@ -1,4 +1,5 @@
 import type {ApiRequest, ApiResult} from '../api/http';
+import {countKind} from '../counts/countKind';
 import {readyKind} from '../orders/readyKind';
 import type {AppThunk} from '../state';
 import type {Write} from './writes';
@@ -12,6 +13,7 @@ export interface WriteKind<Kind extends Write, Reply = unknown> {
 
 const KINDS: {[Kind in Write as Kind['kind']]: WriteKind<Kind>} = {
   ready: readyKind,
+  count: countKind,
 };
 
 export function isKnownKind(write: Write): boolean {

@@ -23,7 +23,21 @@ export interface QueuedReady extends WriteBase {
   lines: LineRev[];
 }
 
-export type Write = QueuedReady;
+export interface Count {
+  product_id: string;
+  variant_id: string | null;
+  /** The product's, with the combination if it has one. */
+  name: string;
+  counted: number;
+  previous: number;
+}
+
+/** Its `record` is the product's id, followed by `:` and the variant's if there is one. */
+export interface QueuedCount extends WriteBase, Count {
+  kind: 'count';
+}
+
+export type Write = QueuedReady | QueuedCount;
 
 export type NewWrite<Kind = Write> = Kind extends Write
   ? Omit<Kind, 'client_id' | 'seq' | 'made_at' | 'set_aside'>

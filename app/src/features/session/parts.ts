@@ -1,5 +1,8 @@
 import {keepProfileFresh} from '../auth/keepProfileFresh';
 import {keepSessionStored} from '../auth/storedSession';
+import {keepCatalogueFresh} from '../catalogue/keepCatalogueFresh';
+import {keepCatalogueStored} from '../catalogue/keepCatalogueStored';
+import {countDraftsShelf, refusedCountsShelf} from '../counts/shelves';
 import {keepPolling} from '../live/keepPolling';
 import {keepSocketOpen} from '../live/keepSocketOpen';
 import {keepOrdersFresh} from '../orders/keepOrdersFresh';
@@ -9,7 +12,11 @@ import type {Shelf} from '../storage/mirror';
 import type {SessionScope} from './scope';
 
 /** The user's own unsent work. It stays on the phone through a sign-out. */
-export const QUEUE_SHELVES: Shelf[] = [outboxShelf];
+export const QUEUE_SHELVES: Shelf[] = [
+  outboxShelf,
+  countDraftsShelf,
+  refusedCountsShelf,
+];
 
 /** What can be fetched again, restored in this order. Signing out clears it. */
 export const CACHE_SHELVES: Shelf[] = [ordersShelf, orderSyncShelf, memosShelf];
@@ -19,6 +26,8 @@ export const WORKERS: ((scope: SessionScope) => void)[] = [
   keepSessionStored,
   keepProfileFresh,
   keepOrdersFresh,
+  keepCatalogueStored,
+  keepCatalogueFresh,
   keepSocketOpen,
   keepPolling,
 ];

@@ -1,5 +1,7 @@
 import {authRoutes} from './auth';
+import {countRoutes} from './counts';
 import {orderRoutes} from './orders';
+import {productRoutes} from './products';
 
 /**
  * By method and path. `needs` lists permissions of which any will do: none for
@@ -8,5 +10,7 @@ import {orderRoutes} from './orders';
  */
 export const ROUTES = {
   ...authRoutes,
+  ...countRoutes,
   ...orderRoutes,
+  ...productRoutes,
 };
