@@ -4,6 +4,7 @@ export type * from './schemas';
 export * from './limits';
 export * from './live';
 export * from './money';
+export * from './notifications';
 export * from './orders/readiness';
 export * from './orders/refusals';
 export * from './orders/status';

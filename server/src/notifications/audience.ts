@@ -1,12 +1,11 @@
 import {
   can,
+  mayBeNotified,
+  type NotificationKind,
   type NotificationMessage,
-  type Permission,
   type User,
 } from '@wfs/domain';
 import type {LiveClient} from '../live/hub';
-
-export type Kind = NotificationMessage['kind'];
 
 export interface Notification extends Omit<NotificationMessage, 'type'> {
   /** Formatted money, kept apart from `body` because it needs `view_finance`. */
@@ -15,16 +14,8 @@ export interface Notification extends Omit<NotificationMessage, 'type'> {
 
 type Recipient = Pick<User, 'permissions' | 'push_prefs'>;
 
-const AUDIENCES: Record<Kind, Permission[]> = {
-  new_order: ['orders'],
-  low_stock: ['lookup'],
-  due: ['finance', 'dashboard'],
-};
-
-export const KINDS = Object.keys(AUDIENCES) as Kind[];
-
-export function wants(user: Recipient, kind: Kind): boolean {
-  return user.push_prefs[kind] && can(user, ...AUDIENCES[kind]);
+export function wants(user: Recipient, kind: NotificationKind): boolean {
+  return user.push_prefs[kind] && mayBeNotified(user, kind);
 }
 
 /** Sends it by the user's permissions and toggles as they are now. */

@@ -1,7 +1,8 @@
+import {NOTIFICATION_KINDS} from '@wfs/domain';
 import {sql} from 'kysely';
 import type {Actor, Context} from '../context';
 import type {LiveClient} from '../live/hub';
-import {KINDS, offer, wants} from './audience';
+import {offer, wants} from './audience';
 
 const KEPT_MS = 7 * 24 * 3_600_000;
 
@@ -18,7 +19,7 @@ export async function sendWaiting(
   client: LiveClient,
 ): Promise<void> {
   const {actor} = client;
-  const kinds = KINDS.filter(kind => wants(actor, kind));
+  const kinds = NOTIFICATION_KINDS.filter(kind => wants(actor, kind));
   const newest = await context.db
     .selectFrom('notifications')
     .selectAll()

@@ -1,8 +1,9 @@
+import type {NotificationKind} from '@wfs/domain';
 import {randomUUID} from 'node:crypto';
 import {insertRows} from '../db/rows';
 import type {Db} from '../db/tables';
 import {publish} from '../live/events';
-import {wants, type Kind, type Notification} from './audience';
+import {wants, type Notification} from './audience';
 
 type Notice = Pick<Notification, 'target_id' | 'title' | 'body'> & {
   amount?: string;
@@ -11,13 +12,16 @@ type Notice = Pick<Notification, 'target_id' | 'title' | 'body'> & {
 /** Past this many at once, as in an import, one notification stands for the rest. */
 const MOST_AT_ONCE = 50;
 
-const PLURALS: Record<Kind, string> = {
+const PLURALS: Record<NotificationKind, string> = {
   new_order: 'new orders',
   low_stock: 'products low on stock',
   due: 'payments due soon',
 };
 
-function condense(kind: Kind, notices: readonly Notice[]): readonly Notice[] {
+function condense(
+  kind: NotificationKind,
+  notices: readonly Notice[],
+): readonly Notice[] {
   const [first, ...others] = notices.slice(MOST_AT_ONCE - 1);
   if (!first || others.length === 0) {
     return notices;
@@ -34,7 +38,7 @@ function condense(kind: Kind, notices: readonly Notice[]): readonly Notice[] {
 export async function raise(
   {db, at}: {db: Db; at: string},
   companyId: string,
-  kind: Kind,
+  kind: NotificationKind,
   notices: readonly Notice[],
 ): Promise<void> {
   if (notices.length === 0) {
