@@ -1,3 +1,6 @@
 // One file, so that all the stories share one server.
 import './stories/accounts';
+import './stories/books';
+import './stories/notifications';
 import './stories/orders';
+import './stories/receiving';

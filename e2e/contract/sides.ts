@@ -58,6 +58,8 @@ export async function realSide(server) {
         'orders',
         company.addOrder,
       )({...fields, lines: lines && (await Promise.all(lines.map(lineOf)))}),
+    savePurchase: fields => company.save('purchase-orders', fields),
+    saveEntry: company.save,
     cancelOrder: id => ok(company.owner.post(`/office/orders/${id}/cancel`)),
   };
 

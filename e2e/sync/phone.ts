@@ -73,6 +73,11 @@ export function createPhone(session, onChange) {
         openSocket,
         onWake: () => () => {},
         toast: notice => phone.toasts.push(notice),
+        pushChannel: () => ({
+          register: () => new Promise(() => {}),
+          onMessage() {},
+          onOpen() {},
+        }),
         after(delayMs, effect) {
           const timer = {delayMs, effect};
           due.add(timer);

@@ -5,11 +5,15 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import type {Services} from '../types/services';
+import {answersSlice} from './answers/answersSlice';
 import {serverApi} from './api/serverApi';
 import {accountSlice, sessionClosed} from './auth/accountSlice';
 import {catalogueSlice} from './catalogue/catalogueSlice';
 import {connectionSlice} from './connection/connectionSlice';
 import {countsSlice} from './counts/countsSlice';
+import {bannersSlice} from './notifications/bannersSlice';
+import {deliveriesSlice} from './delivery/deliveriesSlice';
+import {photosSlice} from './delivery/photosSlice';
 import {memosSlice} from './orders/memosSlice';
 import {ordersSlice} from './orders/ordersSlice';
 import {outboxSlice} from './outbox/outboxSlice';
@@ -18,12 +22,16 @@ import {preferencesSlice} from './preferences/preferencesSlice';
 const slices = combineSlices(
   serverApi,
   accountSlice,
+  answersSlice,
+  bannersSlice,
   catalogueSlice,
   connectionSlice,
   countsSlice,
+  deliveriesSlice,
   memosSlice,
   ordersSlice,
   outboxSlice,
+  photosSlice,
   preferencesSlice,
 );
 

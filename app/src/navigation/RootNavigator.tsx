@@ -1,9 +1,15 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
+import {Notifications} from '../components/Notifications/Notifications';
 import {palette} from '../constants/theme';
 import {SignInScreen} from '../screens/Auth/SignInScreen';
+import {CounterScreen} from '../screens/Count/CounterScreen';
+import {UnsavedCountsScreen} from '../screens/Count/UnsavedCountsScreen';
+import {DeliveryScreen} from '../screens/Driver/DeliveryScreen';
+import {TileListScreen} from '../screens/Home/TileListScreen';
 import {OrderScreen} from '../screens/Orders/OrderScreen';
+import {PurchaseScreen} from '../screens/Receiving/PurchaseScreen';
 import {useSelect} from '../store/hooks';
 import {linking} from './linking';
 import type {StackRoutes} from './routes';
@@ -41,11 +47,29 @@ export function RootNavigator(): ReactElement | null {
               component={OrderScreen}
               getId={byRecord}
             />
+            <Root.Screen name="TileList" component={TileListScreen} />
+            <Root.Screen
+              name="Purchase"
+              component={PurchaseScreen}
+              getId={byRecord}
+            />
+            <Root.Screen
+              name="Delivery"
+              component={DeliveryScreen}
+              getId={byRecord}
+            />
+            <Root.Screen
+              name="Counter"
+              component={CounterScreen}
+              getId={byRecord}
+            />
+            <Root.Screen name="UnsavedCounts" component={UnsavedCountsScreen} />
           </>
         ) : (
           <Root.Screen name="SignIn" component={SignInScreen} />
         )}
       </Root.Navigator>
+      {phase === 'signed_in' && <Notifications />}
     </NavigationContainer>
   );
 }

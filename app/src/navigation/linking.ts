@@ -17,12 +17,22 @@ export const linking: LinkingOptions<StackRoutes> = {
       SignIn: 'sign-in',
       Tabs: {
         screens: {
+          Home: 'home',
           Orders: 'orders',
+          Driver: 'driver',
+          Receiving: 'receiving',
+          Count: 'count',
           Lookup: 'lookup/:productId?',
+          Finance: 'finance',
           Settings: 'settings',
         },
       },
+      TileList: 'home/:tile',
+      Purchase: {path: 'receiving/:id', parse},
       OrderDetail: {path: 'orders/:id', parse},
+      Delivery: {path: 'driver/:id', parse},
+      Counter: {path: 'count/:id', parse},
+      UnsavedCounts: 'count/unsaved',
     },
   },
 };

@@ -1,5 +1,8 @@
 import {showToast} from '../components/ui/Toasts';
+import {socketChannel} from '../features/notifications/socketChannel';
+import {devicePlatform} from '../platform/device';
 import {keystore} from '../platform/keystore';
+import {photoFiles} from '../platform/photoFiles';
 import {openSocket} from '../platform/socket';
 import {cacheStorage, queueStorage} from '../platform/storage';
 import {onWake} from '../platform/wake';
@@ -9,8 +12,11 @@ export const services: Services = {
   queueStorage,
   cacheStorage,
   keystore,
+  photoFiles,
   fetch: (url, init) => fetch(url, init),
   openSocket,
   onWake,
+  pushChannel: socketChannel,
+  devicePlatform,
   toast: showToast,
 };

@@ -1,3 +1,7 @@
+import type {PhotoFiles} from './photos';
+import type {SessionScope} from '../features/session/scope';
+import type {PushChannel} from './push';
+
 /** The part of AsyncStorage that the app uses. */
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
@@ -40,11 +44,14 @@ export interface Services {
   /** Copies of the server's data. */
   cacheStorage: KeyValueStorage;
   keystore: Keystore;
+  photoFiles: PhotoFiles;
   fetch(
     url: string,
     init: RequestInit,
   ): Promise<Pick<Response, 'status' | 'text'>>;
   openSocket(url: string, listener: SocketListener): Socket;
   onWake(listener: () => void): () => void;
+  pushChannel(scope: SessionScope): PushChannel;
+  devicePlatform(): string;
   toast(notice: Notice): void;
 }

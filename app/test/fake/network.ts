@@ -1,4 +1,5 @@
-import {forbidden, readRequest, respond} from './respond';
+import {forbidden} from './refuse';
+import {readRequest, respond} from './respond';
 import {identify} from './routes/auth';
 
 const PORTAL = {

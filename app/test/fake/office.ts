@@ -143,6 +143,12 @@ export function createOffice(world) {
     saveCustomer,
     saveProduct,
     saveOrder,
+    savePurchase: fields =>
+      save('purchases', {
+        ...fields,
+        version: (world.table('purchases').get(fields.id)?.version ?? 0) + 1,
+      }),
+    saveEntry: save,
     cancelOrder: id => saveOrder({id, status: 'cancelled'}),
     order: id => world.table('orders').get(id),
   };

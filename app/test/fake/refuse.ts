@@ -1,3 +1,5 @@
+import {PERMISSION_LABELS} from '@wfs/domain';
+
 /** Thrown by a route, it becomes the reply. */
 export class Refused extends Error {
   constructor(status, body) {
@@ -12,3 +14,9 @@ export function refuse(status, body): never {
 
 export const notFound = what =>
   refuse(404, {code: 'not_found', message: `${what} not found.`});
+
+export const forbidden = permission => ({
+  code: 'forbidden',
+  message: `This needs the permission "${PERMISSION_LABELS[permission]}".`,
+  permission,
+});

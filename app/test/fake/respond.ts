@@ -1,14 +1,8 @@
-import {can, PERMISSION_LABELS} from '@wfs/domain';
+import {can} from '@wfs/domain';
 import {URL} from 'node:url';
-import {refuse, Refused} from './refuse';
+import {forbidden, refuse, Refused} from './refuse';
 import {ROUTES} from './routes';
 import {identify} from './routes/auth';
-
-export const forbidden = permission => ({
-  code: 'forbidden',
-  message: `This needs the permission "${PERMISSION_LABELS[permission]}".`,
-  permission,
-});
 
 /** Takes apart what was given to `fetch`. `route` is the key in `ROUTES`. */
 export function readRequest(url, {method = 'GET', headers = {}, body}) {

@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {NotificationsCard} from '../../components/Notifications/NotificationsCard';
 import {ProfileCard} from '../../components/Settings/ProfileCard';
 import {SignOutButton} from '../../components/Settings/SignOutButton';
 import {UnsentWorkCard} from '../../components/Settings/UnsentWorkCard';
@@ -11,6 +12,7 @@ export function SettingsScreen(): ReactElement {
       <TopBar title="Settings" />
       <ScreenBody>
         <ProfileCard />
+        <NotificationsCard />
         <UnsentWorkCard />
         <SignOutButton />
       </ScreenBody>

@@ -1,7 +1,11 @@
 import {authRoutes} from './auth';
 import {countRoutes} from './counts';
+import {dashboardRoutes} from './dashboard';
+import {financeRoutes} from './finance';
+import {notificationRoutes} from './notifications';
 import {orderRoutes} from './orders';
 import {productRoutes} from './products';
+import {receivingRoutes} from './receiving';
 
 /**
  * By method and path. `needs` lists permissions of which any will do: none for
@@ -11,6 +15,10 @@ import {productRoutes} from './products';
 export const ROUTES = {
   ...authRoutes,
   ...countRoutes,
+  ...dashboardRoutes,
+  ...financeRoutes,
+  ...notificationRoutes,
   ...orderRoutes,
   ...productRoutes,
+  ...receivingRoutes,
 };

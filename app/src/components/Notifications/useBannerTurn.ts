@@ -1,0 +1,36 @@
+import {useEffect, useState} from 'react';
+import {AppState} from 'react-native';
+import {
+  bannerDismissed,
+  type Banner,
+} from '../../features/notifications/bannersSlice';
+import {useDispatcher} from '../../store/hooks';
+
+/** Lets a burst gather, and keeps a double tap on one banner from reaching the next. */
+const PAUSE_MS = 500;
+const SHOWN_MS = 12_000;
+
+/** Whether the banner shows yet. Its time starts again with each notification, and on coming back to the app. */
+export function useBannerTurn({id, kind}: Banner): boolean {
+  const dispatch = useDispatcher();
+  const [shown, setShown] = useState(false);
+  const [appState, setAppState] = useState(AppState.currentState);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setShown(true), PAUSE_MS);
+    const changes = AppState.addEventListener('change', setAppState);
+    return () => {
+      clearTimeout(timer);
+      changes.remove();
+    };
+  }, []);
+
+  useEffect(() => {
+    if (appState !== 'background') {
+      const timer = setTimeout(() => dispatch(bannerDismissed(kind)), SHOWN_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [appState, dispatch, id, kind]);
+
+  return shown;
+}
