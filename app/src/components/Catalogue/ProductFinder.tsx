@@ -10,6 +10,7 @@ import {CatalogueBanner} from './CatalogueBanner';
 import {ProductList} from './ProductList';
 import {ProductSearchBox} from './ProductSearchBox';
 import {ScanButton} from './ScanButton';
+import {useFreshStock} from './useFreshStock';
 
 interface Props {
   title: string;
@@ -31,6 +32,7 @@ export function ProductFinder({
   const [typed, setTyped] = useState('');
   const [barcode, setBarcode] = useState<string>();
   const q = useThrottled(typed.trim());
+  useFreshStock();
 
   function search(text: string, code?: string): void {
     cover?.onClose();

@@ -2,7 +2,7 @@ import PackageSearch from 'lucide-react-native/icons/package-search';
 import type {ReactElement} from 'react';
 import type {ApiError} from '../../features/api/http';
 import {woke} from '../../features/connection/connectionSlice';
-import {useDispatcher} from '../../store/hooks';
+import {useDispatcher, useSelect} from '../../store/hooks';
 import {EmptyState} from '../ui/EmptyState';
 import {LoadFailure} from '../ui/LoadFailure';
 import {Loading} from '../ui/Loading';
@@ -14,7 +14,8 @@ export function ProductsUnavailable({
   error: ApiError | undefined;
 }): ReactElement {
   const dispatch = useDispatcher();
-  if (!error) {
+  const restored = useSelect(state => state.catalogue.restored);
+  if (!error || !restored) {
     return <Loading label="Loading products" />;
   }
   return error.status === 404 || error.status === 400 ? (

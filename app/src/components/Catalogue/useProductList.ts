@@ -8,7 +8,6 @@ import {
   type ProductFilter,
 } from '../../features/catalogue/search';
 import {useSelectWhileFocused} from '../../hooks/useSelectWhileFocused';
-import {useFreshStock} from './useFreshStock';
 
 export interface ProductMatches {
   products: Product[];
@@ -22,12 +21,10 @@ export interface ProductMatches {
 export function useProductList(filter: ProductFilter): ProductMatches {
   const {q, barcode} = filter;
   const chunks = useSelectWhileFocused(state => state.catalogue.chunks);
-  const restored = useSelectWhileFocused(state => state.catalogue.restored);
   const whole = useSelectWhileFocused(
     state => state.catalogue.sync.updatedAt !== undefined,
   );
   const query = useProductsQuery(filter, {skip: whole});
-  useFreshStock();
 
   const [shown, setShown] = useState<{q?: string; limit: number}>();
   const limit = shown && shown.q === q ? shown.limit : LIMITS.pageDefault;
@@ -43,7 +40,7 @@ export function useProductList(filter: ProductFilter): ProductMatches {
   return {
     products: listed ?? cached,
     partial: !whole && !listed,
-    error: restored ? (query.error as ApiError | undefined) : undefined,
+    error: query.error as ApiError | undefined,
     showMore: () => cached.length === limit && setShown({q, limit: limit * 2}),
   };
 }

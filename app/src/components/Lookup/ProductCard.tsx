@@ -9,6 +9,7 @@ import {palette} from '../../constants/theme';
 import {totalStock} from '../../features/counts/stockItems';
 import {useCan, useSession} from '../../hooks/useSession';
 import {formatCount, formatMoney} from '../../utils/numbers';
+import {Figure, Figures} from '../Catalogue/Figure';
 import {stockLook} from '../Catalogue/stockLook';
 import {useStockItems} from '../Catalogue/useStockItems';
 import {AppText} from '../ui/AppText';
@@ -16,7 +17,6 @@ import {Card} from '../ui/Card';
 import {Fact} from '../ui/Fact';
 import {Pill} from '../ui/Pill';
 import {CombinationRow} from './CombinationRow';
-import {Figure} from './Figure';
 
 interface Props {
   product: Product;
@@ -52,7 +52,7 @@ export function ProductCard({product, variantId}: Props): ReactElement {
             {scanned.combination}
           </AppText>
         )}
-        <View style={styles.figures}>
+        <Figures>
           <Figure
             label="Sale price"
             tone="indigo"
@@ -62,7 +62,7 @@ export function ProductCard({product, variantId}: Props): ReactElement {
             {...stockLook(items, product.min_stock)}
             value={formatCount(totalStock(items))}
           />
-        </View>
+        </Figures>
       </View>
       <Fact icon={Hash} label="SKU" value={product.sku} />
       <Fact
@@ -90,5 +90,4 @@ export function ProductCard({product, variantId}: Props): ReactElement {
 
 const styles = StyleSheet.create({
   summary: {padding: 12},
-  figures: {flexDirection: 'row', flexWrap: 'wrap', gap: 8, marginTop: 10},
 });

@@ -1,12 +1,21 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {judgeReady, type Actor, type Order, type OrderLine} from '@wfs/domain';
+import {
+  judgeReady,
+  withDelivery,
+  type Actor,
+  type Order,
+  type OrderLine,
+} from '@wfs/domain';
 import {selectWritesTo} from '../outbox/selectors';
-import type {QueuedReady, Write} from '../outbox/writes';
+import type {QueuedDelivery, QueuedReady, Write} from '../outbox/writes';
 import type {AppState} from '../state';
 import {linesById, withLines} from './merge';
 
 export const isReadyWrite = (write: Write): write is QueuedReady =>
   write.kind === 'ready';
+
+export const isDeliveryWrite = (write: Write): write is QueuedDelivery =>
+  write.kind === 'delivery';
 
 function withWaitingTaps(
   order: Order,
@@ -37,7 +46,11 @@ export function withWaitingWrites(
   writes: Write[],
   actor: Actor,
 ): Order {
-  return withWaitingTaps(order, writes.filter(isReadyWrite), actor);
+  const tapped = withWaitingTaps(order, writes.filter(isReadyWrite), actor);
+  const result = writes.find(isDeliveryWrite);
+  return result
+    ? withDelivery(tapped, {...result, finished_at: result.made_at})
+    : tapped;
 }
 
 export const selectShownOrder = createSelector(

@@ -1,5 +1,6 @@
 import type {ApiRequest, ApiResult} from '../api/http';
 import {countKind} from '../counts/countKind';
+import {deliveryKind} from '../delivery/deliveryKind';
 import {readyKind} from '../orders/readyKind';
 import type {AppThunk} from '../state';
 import type {Write} from './writes';
@@ -14,6 +15,7 @@ export interface WriteKind<Kind extends Write, Reply = unknown> {
 const KINDS: {[Kind in Write as Kind['kind']]: WriteKind<Kind>} = {
   ready: readyKind,
   count: countKind,
+  delivery: deliveryKind,
 };
 
 export function isKnownKind(write: Write): boolean {

@@ -38,5 +38,5 @@ export function selectNextToSend(state: AppState): Write | undefined {
 }
 
 export function selectUnsentCount(state: AppState): number {
-  return selectQueue(state).length;
+  return selectQueue(state).length + Object.keys(state.photos.kept).length;
 }

@@ -1,4 +1,4 @@
-import type {LineRev} from '@wfs/domain';
+import type {DeliveryLine, LineRev} from '@wfs/domain';
 
 /** What every kind of write has. These shapes are a stored format: see docs/formats.md. */
 export interface WriteBase {
@@ -37,7 +37,15 @@ export interface QueuedCount extends WriteBase, Count {
   kind: 'count';
 }
 
-export type Write = QueuedReady | QueuedCount;
+/** Its `made_at` is when the driver tapped Finish. */
+export interface QueuedDelivery extends WriteBase {
+  kind: 'delivery';
+  order_number: string;
+  customer_name: string;
+  lines: DeliveryLine[];
+}
+
+export type Write = QueuedReady | QueuedCount | QueuedDelivery;
 
 export type NewWrite<Kind = Write> = Kind extends Write
   ? Omit<Kind, 'client_id' | 'seq' | 'made_at' | 'set_aside'>

@@ -7,8 +7,10 @@ import {
 import type {Product} from '@wfs/domain';
 import {useCallback, type ReactElement} from 'react';
 import {ProductFinder} from '../../components/Catalogue/ProductFinder';
-import {FoundProduct} from '../../components/Lookup/FoundProduct';
+import {WithProduct} from '../../components/Catalogue/WithProduct';
+import {ProductCard} from '../../components/Lookup/ProductCard';
 import {useBackButton} from '../../components/Lookup/useBackButton';
+import {ScreenBody} from '../../components/ui/Screen';
 import type {TabRoutes} from '../../navigation/routes';
 
 export function LookupScreen(): ReactElement {
@@ -25,24 +27,18 @@ export function LookupScreen(): ReactElement {
   );
   useBackButton(productId ? show : undefined);
 
+  const card = productId && (
+    <ScreenBody key={productId} tabIndex={0}>
+      <WithProduct id={productId}>
+        {product => <ProductCard product={product} variantId={variantId} />}
+      </WithProduct>
+    </ScreenBody>
+  );
   return (
     <ProductFinder
       title="Lookup"
       onFind={show}
-      cover={
-        productId
-          ? {
-              content: (
-                <FoundProduct
-                  key={productId}
-                  productId={productId}
-                  variantId={variantId}
-                />
-              ),
-              onClose: show,
-            }
-          : undefined
-      }
+      cover={card ? {content: card, onClose: show} : undefined}
     />
   );
 }

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {radii, tones, type Tone} from '../../constants/theme';
 import {AppText} from '../ui/AppText';
@@ -7,6 +7,10 @@ interface Props {
   label: string;
   value: string;
   tone: Tone;
+}
+
+export function Figures({children}: {children: ReactNode}): ReactElement {
+  return <View style={styles.row}>{children}</View>;
 }
 
 /** A number to read at arm's length. */
@@ -29,9 +33,9 @@ export function Figure({label, value, tone}: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  row: {flexDirection: 'row', flexWrap: 'wrap', gap: 8, marginTop: 8},
   tile: {
     flexGrow: 1,
-    minWidth: '45%',
     maxWidth: '100%',
     padding: 10,
     borderRadius: radii.control,
