@@ -51,7 +51,7 @@ describe('contacting the customer', () => {
     async (customer, action, reason) => {
       await openOrderOf(customer);
       expect(button(action)).toBeDisabled();
-      expect(button(action)).toHaveTextContent(new RegExp(reason));
+      expect(button(action)).toHaveProp('accessibilityHint', reason);
     },
   );
 

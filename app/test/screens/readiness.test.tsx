@@ -186,12 +186,12 @@ describe('Dispatch', () => {
     fake.trouble({route: 'ready', delayMs: 2_000});
     await press('Prepare all');
     expect(button('Dispatch')).toBeDisabled();
-    expect(button('Dispatch')).toHaveTextContent(/Taps waiting/);
+    expect(button('Dispatch')).toHaveProp('accessibilityHint', 'Taps waiting');
     await pass(2_000);
     expect(button('Dispatch')).toBeEnabled();
     await setOnline(false);
     expect(button('Dispatch')).toBeDisabled();
-    expect(button('Dispatch')).toHaveTextContent(/No connection/);
+    expect(button('Dispatch')).toHaveProp('accessibilityHint', 'No connection');
   });
 
   it('warns first when there is no driver, or goods are still to be put back', async () => {

@@ -1,6 +1,6 @@
 import {Button as ElementsButton} from '@rneui/base/dist/Button';
 import type {LucideIcon} from 'lucide-react-native';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {
   ActivityIndicator,
   StyleSheet,
@@ -9,7 +9,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import {palette, radii, tones, touch} from '../../constants/theme';
-import {AppText} from './AppText';
+import {AppText, lineHeightOf} from './AppText';
 
 const LOOKS = {
   dark: {ink: palette.onDark, fill: palette.charcoal},
@@ -30,7 +30,7 @@ interface Props {
   onLongPress?(): void;
   look?: keyof typeof LOOKS;
   icon?: LucideIcon;
-  /** A second line, such as why the button is disabled. */
+  /** A second line, such as why the button is disabled. It is spoken as a hint, not as the name. */
   note?: string | null;
   /** Puts the icon above a smaller label. */
   stacked?: boolean;
@@ -54,45 +54,55 @@ export function Button({
   style,
 }: Props): ReactElement {
   const {ink, fill} = disabled ? tones.grey : LOOKS[look];
+  const [noteHeight, setNoteHeight] = useState(lineHeightOf('caption'));
   const face = [
     styles.face,
     small && styles.small,
     stacked && styles.stacked,
     {backgroundColor: fill},
+    note ? {paddingBottom: noteHeight + 2} : null,
   ];
   return (
-    <ElementsButton
-      aria-label={label}
-      aria-busy={busy}
-      accessibilityHint={note ?? undefined}
-      onPress={() => onPress()}
-      onLongPress={onLongPress}
-      delayLongPress={LONG_PRESS_MS}
-      android_ripple={{color: palette.ripple, foreground: true}}
-      disabled={disabled || busy}
-      containerStyle={[styles.frame, style]}
-      buttonStyle={face}
-      disabledStyle={face}>
-      {busy ? (
-        <ActivityIndicator aria-hidden color={ink} />
-      ) : (
-        Icon && <Icon size={20} color={ink} />
-      )}
-      <View style={styles.words}>
+    <View style={style}>
+      <ElementsButton
+        aria-label={label}
+        aria-busy={busy}
+        accessibilityHint={note ?? undefined}
+        onPress={() => onPress()}
+        onLongPress={onLongPress}
+        delayLongPress={LONG_PRESS_MS}
+        android_ripple={{color: palette.ripple, foreground: true}}
+        disabled={disabled || busy}
+        containerStyle={styles.frame}
+        buttonStyle={face}
+        disabledStyle={face}>
+        {busy ? (
+          <ActivityIndicator aria-hidden color={ink} />
+        ) : (
+          Icon && <Icon size={20} color={ink} />
+        )}
         <AppText
           centered
           size={stacked || small ? 'small' : 'body'}
           weight="semibold"
-          color={ink}>
+          color={ink}
+          style={styles.label}>
           {label}
         </AppText>
-        {note ? (
+      </ElementsButton>
+      {note ? (
+        <View
+          aria-hidden
+          style={styles.note}
+          onLayout={({nativeEvent}) =>
+            setNoteHeight(nativeEvent.layout.height)
+          }>
           <AppText centered size="caption" color={ink}>
             {note}
           </AppText>
-        ) : null}
-      </View>
-    </ElementsButton>
+        </View>
+      ) : null}
+    </View>
   );
 }
 
@@ -112,5 +122,12 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
     paddingHorizontal: 2,
   },
-  words: {flexShrink: 1},
+  label: {flexShrink: 1},
+  note: {
+    position: 'absolute',
+    left: 2,
+    right: 2,
+    bottom: 7,
+    pointerEvents: 'none',
+  },
 });
