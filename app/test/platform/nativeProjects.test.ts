@@ -5,6 +5,7 @@ import {existsSync, readFileSync} from 'node:fs';
 import {join, resolve} from 'node:path';
 import {name as appName} from '../../app.json';
 import {palette, typefaces} from '../../src/constants/theme';
+import {linking} from '../../src/navigation/linking';
 
 const app = join(__dirname, '../..');
 const read = path =>
@@ -21,10 +22,12 @@ const libraries = Object.values(JSON.parse(autolinking).dependencies);
 const linkedOn = os =>
   libraries.map(({platforms}) => platforms[os]).filter(Boolean);
 const fontFiles = Object.values(typefaces).map(family => `${family}.ttf`);
+const scheme = linking.prefixes[0].replace('://', '');
 
 describe('the Android project', () => {
   const main = 'android/app/src/main';
   const manifest = read(`${main}/AndroidManifest.xml`);
+  const activity = read(`${main}/java/com/warehousefieldsales/MainActivity.kt`);
   const gradle = read('android/app/build.gradle');
 
   test('asks only for the network and the camera, whatever libraries add', () => {
@@ -56,6 +59,15 @@ describe('the Android project', () => {
     expect(manifest).toContain('"@xml/data_extraction_rules"');
   });
 
+  test('is set up as React Navigation asks', () => {
+    expect(activity).toContain('fragmentFactory = RNScreensFragmentFactory()');
+    expect(manifest).toContain('enableOnBackInvokedCallback="false"');
+  });
+
+  test('installs on a device with no camera', () => {
+    expect(manifest).toContain('hardware.camera" android:required="false"');
+  });
+
   test('never signs a release with the debug key', () => {
     expect(gradle).not.toContain('signingConfigs.debug');
   });
@@ -85,16 +97,15 @@ describe('the Android project', () => {
   });
 
   test('starts the app, also from a link', () => {
-    expect(
-      read(`${main}/java/com/warehousefieldsales/MainActivity.kt`),
-    ).toContain(`= "${appName}"`);
-    expect(manifest).toContain('android:scheme="warehousefieldsales"');
+    expect(activity).toContain(`= "${appName}"`);
+    expect(manifest).toContain(`android:scheme="${scheme}"`);
   });
 });
 
 describe('the iOS project', () => {
   const plist = read(`ios/${appName}/Info.plist`);
   const delegate = read(`ios/${appName}/AppDelegate.swift`);
+  const project = read(`ios/${appName}.xcodeproj/project.pbxproj`);
   const podspecs = linkedOn('ios').map(({podspecPath}) => podspecPath);
 
   test('asks only for the camera', () => {
@@ -110,25 +121,44 @@ describe('the iOS project', () => {
     ).toEqual([]);
   });
 
-  test("takes the retired pods out of the image resizer's podspec", () => {
+  describe('mends the image resizer', () => {
     const podfile = readFileSync(join(app, 'ios/Podfile'), 'utf8');
-    const [path] = captures(podfile, /'(.+\.podspec)'/g);
-    const [retired] = captures(podfile, /gsub\(\/(.+)\/,/g);
-    const patched = readFileSync(join(app, 'ios', path), 'utf8').replace(
-      new RegExp(retired, 'gm'),
-      '',
+    const [folder] = captures(podfile, /"(.+)#\{file\}"/g);
+    const mended = file =>
+      captures(podfile, new RegExp(`\\('${file}', /(.+)/\\)`, 'g')).reduce(
+        (text, cut) => text.replace(new RegExp(cut, 'gm'), ''),
+        readFileSync(join(app, 'ios', folder, file), 'utf8'),
+      );
+
+    test('so that its podspec names nothing retired', () => {
+      const podspec = mended('react-native-image-resizer.podspec');
+
+      expect(podspec).not.toMatch(/RCT-Folly|React-Codegen|AssetsLibrary/);
+      expect(podspec).toContain("framework = 'MobileCoreServices'");
+      expect(podspec).toContain('install_modules_dependencies(s)');
+    });
+
+    test('so that its source does without AssetsLibrary', () => {
+      const source = mended('ios/ImageResizer.mm');
+
+      expect(source).not.toMatch(/ALAsset|AssetsLibrary/);
+      expect(source).toMatch(/res = nil;\s+return res;\s+} else {/);
+    });
+  });
+
+  test('targets an iOS that every library supports', () => {
+    const [target] = captures(project, /DEPLOYMENT_TARGET = (.+?);/g);
+    const needed = podspecs.flatMap(path =>
+      captures(read(path), /ios(?: =>|:|\.deployment_target =) ["']([\d.]+)/g),
     );
 
-    expect(patched).not.toMatch(/RCT-Folly|React-Codegen/);
-    expect(patched).toContain('install_modules_dependencies(s)');
+    expect(Number(target)).toBe(Math.max(...needed));
   });
 
   test.each(fontFiles)('ships %s', font => {
     expect(existsSync(join(app, 'src/assets/fonts', font))).toBe(true);
     expect(plist).toContain(`<string>${font}</string>`);
-    expect(read(`ios/${appName}.xcodeproj/project.pbxproj`)).toContain(
-      `${font} in Resources */,`,
-    );
+    expect(project).toContain(`${font} in Resources */,`);
   });
 
   test('stays light, on HTTPS and out of backups', () => {
@@ -140,6 +170,6 @@ describe('the iOS project', () => {
   test('starts the app, also from a link', () => {
     expect(delegate).toContain(`withModuleName: "${appName}"`);
     expect(delegate).toContain('RCTLinkingManager.application(');
-    expect(plist).toContain('<string>warehousefieldsales</string>');
+    expect(plist).toContain(`<string>${scheme}</string>`);
   });
 });
