@@ -1,5 +1,5 @@
 // As much of a phone release build as needs no Android or Apple SDK.
-import {execFileSync} from 'node:child_process';
+import {execFileSync, spawnSync} from 'node:child_process';
 import {mkdirSync, rmSync, statSync} from 'node:fs';
 import {join} from 'node:path';
 import {fromRoot, toolPath} from './lib/tools';
@@ -9,11 +9,21 @@ type Platform = 'android' | 'ios';
 const maxBundleBytes = 3_500_000;
 
 function reactNative(...args: string[]): string {
-  return execFileSync(process.execPath, [toolPath('react-native'), ...args], {
-    cwd: fromRoot('app'),
-    encoding: 'utf8',
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
+  const {status, stdout} = spawnSync(
+    process.execPath,
+    [toolPath('react-native'), ...args],
+    {
+      cwd: fromRoot('app'),
+      encoding: 'utf8',
+      stdio: ['ignore', 'pipe', 'inherit'],
+    },
+  );
+  if (status !== 0) {
+    // Codegen prints its errors to standard output.
+    console.error(`${stdout}\nreact-native ${args.join(' ')} failed`);
+    process.exit(1);
+  }
+  return stdout;
 }
 
 function autolinked(platform: Platform): string[] {
