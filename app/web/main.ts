@@ -2,11 +2,14 @@ import {AppRegistry} from 'react-native';
 import App from '../App';
 import {name} from '../app.json';
 import {keepAppOffline} from './offline';
+import {keepTabOrder} from './tabOrder';
 
 AppRegistry.registerComponent(name, () => App);
 AppRegistry.runApplication(name, {
   rootTag: document.getElementById('root'),
 });
+
+keepTabOrder();
 
 // Browsers offer service workers only over HTTPS and on localhost.
 if (!__DEV__ && 'serviceWorker' in navigator) {
