@@ -11,6 +11,7 @@ import {startServer} from '../../server/test/support';
 import {submitSignIn} from './phone';
 
 export * from './audits';
+export * from './orders';
 export * from './phone';
 
 const PHONE = {

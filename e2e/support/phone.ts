@@ -31,6 +31,12 @@ export async function openTab(page, name) {
 export async function airplaneMode(page, on) {
   if (on) {
     await page.waitForFunction(() => navigator.serviceWorker.controller);
+    // Chromium's offline mode lets a request through just after a reload.
+    await page
+      .context()
+      .route('**', route => route.abort('internetdisconnected'));
+  } else {
+    await page.context().unroute('**');
   }
   await page.context().setOffline(on);
 }
