@@ -49,15 +49,9 @@ export function moneyText(amount: string): string {
 }
 
 function withoutCurrency(typed: string, currency: string): string {
-  const symbol = new Intl.NumberFormat('en', {
-    style: 'currency',
-    currency,
-    currencyDisplay: 'narrowSymbol',
-  })
-    .formatToParts(0)
-    .find(part => part.type === 'currency')?.value;
   const text = typed.normalize('NFKC').trim().toUpperCase();
-  for (const name of [currency, symbol?.toUpperCase() ?? currency]) {
+  const names = /[\p{L}\p{Sc}]/u.test(text) ? [currency, signOf(currency)] : [];
+  for (const name of names) {
     if (text.startsWith(name)) {
       return text.slice(name.length).trim();
     }
@@ -66,4 +60,14 @@ function withoutCurrency(typed: string, currency: string): string {
     }
   }
   return text;
+}
+
+function signOf(currency: string): string {
+  const format = new Intl.NumberFormat('en', {
+    style: 'currency',
+    currency,
+    currencyDisplay: 'narrowSymbol',
+  });
+  const sign = format.formatToParts(0).find(part => part.type === 'currency');
+  return sign?.value.toUpperCase() ?? currency;
 }

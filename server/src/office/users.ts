@@ -1,6 +1,12 @@
-import {foldText, normalizeUsername, PERMISSIONS} from '@wfs/domain';
-import {OfficeUserInput, User} from '@wfs/domain/schemas';
+import {
+  foldText,
+  normalizeUsername,
+  PERMISSIONS,
+  type Permission,
+} from '@wfs/domain';
+import {OfficeUserInput, OneOf, User} from '@wfs/domain/schemas';
 import {sql} from 'kysely';
+import {Type} from 'typebox';
 import {clearLockout} from '../auth/lockout';
 import {hashPassword, passwordMatches} from '../auth/passwords';
 import {announceAccount, endAllSessions} from '../auth/sessions';
@@ -16,20 +22,25 @@ import {saveRows, type Edit} from './saveRows';
 
 type Input = WithId<OfficeUserInput>;
 
-export const users: Collection<User> & Writable<OfficeUserInput> = {
+export const users: Collection<User, {can: Permission}> &
+  Writable<OfficeUserInput> = {
   name: 'users',
   item: User,
   input: OfficeUserInput,
   writePermission: 'manage_users',
+  filters: {can: Type.Optional(OneOf(PERMISSIONS))},
 
-  list: (db, actor, query) =>
+  list: (db, actor, {can, ...query}) =>
     readPage(
       db
         .selectFrom('users')
         .select(['id', 'company_id', 'username', 'display_name'])
         .select(['active', 'permissions', 'push_prefs'])
         .where('company_id', '=', actor.company_id)
-        .where(holdsWords('search_text', query.q)),
+        .where(holdsWords('search_text', query.q))
+        .$if(can !== undefined, all =>
+          all.where(sql<boolean>`active and ${can} = any(permissions)`),
+        ),
       query,
       alphabetically('users'),
     ),

@@ -1,0 +1,44 @@
+import {
+  ORDER_STATUS_LABELS,
+  type OrderLine,
+  type OrderStatus,
+} from '@wfs/domain';
+import type {ReactElement, ReactNode} from 'react';
+import type {Tone} from '../theme';
+import {Pill} from '../ui/Pill';
+import {Remark} from '../ui/values';
+
+const TONES: Record<OrderStatus, Tone> = {
+  preparing: 'amber',
+  ready: 'indigo',
+  dispatched: 'blue',
+  delivered: 'green',
+  partial: 'orange',
+  returned: 'red',
+  cancelled: 'grey',
+};
+
+export function StatusPill({status}: {status: OrderStatus}): ReactElement {
+  return <Pill tone={TONES[status]}>{ORDER_STATUS_LABELS[status]}</Pill>;
+}
+
+export function ReadyPill({ready}: {ready: boolean}): ReactElement {
+  return (
+    <Pill tone={ready ? 'green' : 'grey'}>{ready ? 'Ready' : 'Not ready'}</Pill>
+  );
+}
+
+export function ResultPill({
+  line,
+}: {
+  line: Pick<OrderLine, 'delivery_result' | 'not_taken_reason'>;
+}): ReactNode {
+  return line.delivery_result === 'delivered' ? (
+    <Pill tone="green">Delivered</Pill>
+  ) : (
+    <>
+      <Pill tone="red">Not taken</Pill>
+      <Remark>{line.not_taken_reason}</Remark>
+    </>
+  );
+}
