@@ -7,6 +7,7 @@ import {notFound} from './errors';
 import {enforceAccess} from './http/access';
 import {replyWithError} from './http/errorReplies';
 import {setSecurityHeaders} from './http/headers';
+import {readBodiesAsJson} from './http/json';
 import {loggingOptions, type LogSettings} from './http/logging';
 import {publishOpenApi} from './http/openapi';
 import {servePages} from './http/pages';
@@ -57,6 +58,7 @@ export async function buildApp({
     throw notFound('Path');
   });
   await setSecurityHeaders(app);
+  readBodiesAsJson(app);
   validateInput(app);
   enforceAccess(app);
   await publishOpenApi(app);

@@ -30,9 +30,9 @@ export function readSettings(env: NodeJS.ProcessEnv = process.env): Settings {
       `PORT must be a number from 0 to 65535, not "${port}".`,
     );
   }
-  if (url && !/^postgres(ql)?:\/\//.test(url)) {
+  if (url && !isPostgresUrl(url)) {
     throw new SetupError(
-      'DATABASE_URL must look like postgres://user:password@host:5432/database.',
+      'DATABASE_URL must look like postgres://user:password@host:5432/database, with any / ? # or % in the password percent-encoded.',
     );
   }
   if (!LOG_LEVELS.includes(logLevel)) {
@@ -51,6 +51,14 @@ export function readSettings(env: NodeJS.ProcessEnv = process.env): Settings {
     logLevel,
     trustProxy,
   };
+}
+
+/** Unlike a web address it may lack a host, when `?host=` names a socket. */
+function isPostgresUrl(text: string): boolean {
+  return (
+    /^postgres(ql)?:\/\//.test(text) &&
+    URL.canParse(text.replace('@/', '@host/'))
+  );
 }
 
 function isAddressOrRange(text: string): boolean {

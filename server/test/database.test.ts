@@ -6,7 +6,7 @@ import {lockFolder} from '../src/db/embedded/folderLock';
 import {keepUp} from '../src/db/embedded/upkeep';
 import {MIGRATIONS} from '../src/db/migrations';
 import {openDatabase, withDatabase} from '../src/db/open';
-import {forEachKind, POSTGRES_URL, storageForTest} from './support';
+import {administer, forEachKind, POSTGRES_URL, storageForTest} from './support';
 
 describe('the embedded database', () => {
   test('syncs its log to disk before a commit is acknowledged', async () => {
@@ -87,5 +87,18 @@ test.skipIf(!POSTGRES_URL)(
     expect(applied.map(({rows}) => rows.length)).toEqual(
       Array(4).fill(MIGRATIONS.length),
     );
+  },
+);
+
+test.skipIf(!POSTGRES_URL)(
+  'a database that cannot hold every alphabet is refused',
+  async () => {
+    const {location} = await storageForTest('postgres');
+    const name = new URL(location.url).pathname.slice(1);
+    await administer(`drop database ${name}`);
+    await administer(
+      `create database ${name} template template0 encoding 'LATIN1' locale 'C'`,
+    );
+    await expect(openDatabase(location)).rejects.toThrow('a UTF8 database');
   },
 );

@@ -34,14 +34,14 @@ afterAll(async () => {
 });
 
 const get = (url, headers = {}) => server.app.inject({url, headers});
-const sendRaw = (method, url, payload) =>
+const sendRaw = (method, url, payload, type = 'application/json') =>
   server.app.inject({
     method,
     url,
     payload,
     headers: {
       authorization: `Bearer ${company.owner.token}`,
-      'content-type': 'application/json',
+      'content-type': type,
     },
   });
 
@@ -114,11 +114,52 @@ describe('requests', () => {
     ).toBe(413);
   });
 
+  test('JSON is read under any label, and after a byte-order mark', async () => {
+    for (const type of [
+      'application/json; charset=utf-8',
+      'text/plain',
+      'application/x-www-form-urlencoded',
+    ]) {
+      const reply = await sendRaw(
+        'PUT',
+        `/office/customers/${randomUUID()}`,
+        '\ufeff{"name":"Müller"}',
+        type,
+      );
+      expect(reply.json().name).toBe('Müller');
+    }
+  });
+
+  test('text in a Windows code page is refused, not stored garbled', async () => {
+    const reply = await sendRaw(
+      'PUT',
+      `/office/customers/${randomUUID()}`,
+      Buffer.from('{"name":"Müller"}', 'latin1'),
+    );
+    expect([reply.statusCode, reply.json().message]).toEqual([
+      400,
+      'body must be encoded as UTF-8.',
+    ]);
+  });
+
   test('an empty POST may be labelled as JSON', async () => {
     const {id} = await company.addOrder();
     expect(
       (await sendRaw('POST', `/office/orders/${id}/cancel`, '')).json().status,
     ).toBe('cancelled');
+  });
+
+  test('replies and refusals alike are never cached, sniffed or framed', async () => {
+    for (const path of ['/health', '/orders', '/nowhere']) {
+      expect((await get(path)).headers).toMatchObject({
+        'cache-control': 'no-store',
+        'x-content-type-options': 'nosniff',
+        'content-security-policy': expect.stringContaining(
+          "frame-ancestors 'none'",
+        ),
+        'strict-transport-security': expect.stringContaining('max-age'),
+      });
+    }
   });
 
   test('a page on another origin may call the API with its token', async () => {

@@ -159,6 +159,36 @@ onEachDatabase('orders in the Office API', server => {
     );
   });
 
+  test.each([
+    '2026-05-31T22:30:00Z',
+    '2026-05-31 22:30:00z',
+    '2026-06-01T00:30:00+0200',
+    '2026-06-01T00:30:00.0000000+02:00',
+  ])('%s is read as one and the same moment', async created_at => {
+    expect((await ok(put({...input, created_at}))).created_at).toBe(
+      '2026-05-31T22:30:00.000Z',
+    );
+  });
+
+  test.each([
+    ['Europe/Berlin', {'2026-05-31': '0.00', '2026-06-01': '60.00'}],
+    ['Europe/Lisbon', {'2026-05-31': '60.00', '2026-06-01': '0.00'}],
+  ])(
+    'in %s, history from 22:30 UTC on 31 May gives the sales %j',
+    async (time_zone, salesByDay) => {
+      server.setTime('2026-05-20');
+      const local = await server.newCompany({time_zone});
+      await local.addOrder({
+        status: 'delivered',
+        delivered_at: '2026-05-31T22:30:00Z',
+      });
+      for (const [day, sales] of Object.entries(salesByDay)) {
+        server.setTime(`${day}T12:00Z`);
+        expect((await local.owner.read('/dashboard')).sales).toBe(sales);
+      }
+    },
+  );
+
   test('an update that tries to set the status is refused, not ignored', async () => {
     await ok(put(input));
     for (const status of ['dispatched', 'delivered', 'cancelled']) {
@@ -178,6 +208,7 @@ onEachDatabase('orders in the Office API', server => {
       ['driver_id', {driver_id: randomUUID()}],
       ['notes', {notes: 'x'.repeat(10_001)}],
       ['notes', {notes: 'a\u0000'}],
+      ['created_at', {created_at: '2026-05-31T22:30:00'}],
       ['created_at', {created_at: '2026-02-30T10:00:00Z'}],
       ['created_at', {created_at: '2016-12-31T23:59:60Z'}],
       ['created_at', {created_at: '0000-01-01T10:00:00Z'}],

@@ -16,6 +16,41 @@ onEachDatabase('the Office API', server => {
     owner = company.owner;
   });
 
+  test.each(['customers', 'products', 'orders', 'users'])(
+    'a search of %s works as people type it',
+    async collection => {
+      const searches = {
+        ecran: 'Écran 24"',
+        izmir: 'İzmir Gıda',
+        isik: 'Işık Ticaret',
+        strasse: 'Straßenbesen',
+        '  oil   OLIVE ': 'Olive oil 5 L',
+        '50%': 'Cocoa 50%',
+        'g 500': 'Cocoa 500 g',
+        a_1: 'Bolt A_1',
+        ab1: 'Bolt AB1',
+      };
+      const add = {
+        customers: name => company.addCustomer({name}),
+        products: name => company.addProduct({name}),
+        orders: async name =>
+          company.addOrder({
+            customer_id: (await company.addCustomer({name})).id,
+          }),
+        users: display_name => company.addUser([], {display_name}),
+      }[collection];
+      const records = await Promise.all(
+        Object.values(searches).map(name => add(name)),
+      );
+      for (const [index, q] of Object.keys(searches).entries()) {
+        const {items} = await owner.read(
+          `/office/${collection}?${new URLSearchParams({q})}`,
+        );
+        expect(items).toMatchObject([{id: records[index].id}]);
+      }
+    },
+  );
+
   describe('customers', () => {
     test('an omitted field keeps its value, and null or blank clears it', async () => {
       const {id} = await company.addCustomer({
@@ -122,6 +157,12 @@ onEachDatabase('the Office API', server => {
       });
     });
 
+    test('opening stock that no variant would hold is refused, not dropped', async () => {
+      await expect(
+        company.addProduct({opening_stock: 5, variants: [variant('M')]}),
+      ).rejects.toThrow('opening_stock must be given for each variant');
+    });
+
     test('sending back what was read is no change', async () => {
       const product = await company.addProduct({
         barcode: ' 036000291452',
@@ -162,12 +203,15 @@ onEachDatabase('the Office API', server => {
       ).toHaveLength(2);
     });
 
-    test("another product's variant gets 409", async () => {
+    test("another product's variant gets 409, with the product as a GET gives it", async () => {
       const {variants} = await company.addProduct({variants: [variant('M')]});
-      expect(await put(await company.addProduct(), {variants})).toMatchObject({
-        status: 409,
-        body: {field: 'variants.0.id'},
-      });
+      const product = await company.addProduct();
+      const {status, body} = await put(product, {variants});
+      expect([status, body.field, body.product]).toEqual([
+        409,
+        'variants.0.id',
+        product,
+      ]);
     });
 
     test('a product gains variants only without stock or open orders, and can lose them again', async () => {

@@ -7,6 +7,7 @@ import type {Db} from './tables';
 /** Brings the database up to date, all or nothing, one process at a time. */
 export function migrate(database: Db): Promise<void> {
   return database.transaction().execute(async db => {
+    await checkServer(db);
     await holdLock(db, 'migrations');
     await sql`create table if not exists migrations (
       version integer primary key,
@@ -26,4 +27,15 @@ export function migrate(database: Db): Promise<void> {
       await sql`insert into migrations values (${++version})`.execute(db);
     }
   });
+}
+
+async function checkServer(db: Db): Promise<void> {
+  const {rows} = await sql`
+    select where current_setting('server_version_num')::integer >= 150000
+      and current_setting('server_encoding') = 'UTF8'`.execute(db);
+  if (rows.length === 0) {
+    throw new SetupError(
+      'DATABASE_URL must name a UTF8 database on PostgreSQL 15 or later.',
+    );
+  }
 }

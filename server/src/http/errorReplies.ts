@@ -17,8 +17,7 @@ export function replyWithError(
   if (body.retry_after !== undefined) {
     reply.header('retry-after', body.retry_after);
   }
-  // As a string it bypasses response schemas, which would drop a 409's record.
-  reply.code(status).type('application/json').send(JSON.stringify(body));
+  reply.code(status).type('application/json').send(body);
 }
 
 function toApiError(error: FastifyError, request: FastifyRequest): ApiError {

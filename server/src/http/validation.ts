@@ -65,15 +65,6 @@ export function validateInput(app: App): void {
   app.setValidatorCompiler(({schema, httpPart}) =>
     (httpPart === 'body' ? forBody : forUrl)({schema: forInput(schema)}),
   );
-
-  // Many clients label even an empty POST as JSON.
-  const parseJson = app.getDefaultJsonParser('error', 'error');
-  app.addContentTypeParser<string>(
-    'application/json',
-    {parseAs: 'string'},
-    (request, body, done) =>
-      body === '' ? done(null, undefined) : parseJson(request, body, done),
-  );
 }
 
 export function explainInvalid(error: ErrorObject, part: string): ApiError {
@@ -98,6 +89,8 @@ function describe({
   switch (keyword) {
     case 'required':
       return 'is required.';
+    case 'type':
+      return `must be a JSON ${[params.type].flat().join(' or ')}.`;
     case 'enum':
       return `must be one of: ${params.allowedValues.join(', ')}.`;
     case 'format':

@@ -1,4 +1,11 @@
-import {afterAll, afterEach, beforeAll, describe, onTestFinished} from 'vitest';
+import {
+  afterAll,
+  afterEach,
+  beforeAll,
+  describe,
+  expect,
+  onTestFinished,
+} from 'vitest';
 import {createStorage, POSTGRES_URL, type DatabaseKind} from './databases';
 import {endProcesses} from './process';
 import {startServer, type ServerOptions, type TestServer} from './server';
@@ -56,4 +63,12 @@ export function forEachKind(
   describe.skipIf(!POSTGRES_URL)(`${title} (postgres)`, () =>
     suite('postgres'),
   );
+}
+
+/** Matches a command that failed with a single line, which holds the text. */
+export function oneLine(text: string) {
+  return {
+    code: 1,
+    stderr: expect.stringMatching(new RegExp(`^.*${text}.*\n$`)),
+  };
 }

@@ -1,9 +1,12 @@
 import {spawn, type ChildProcess} from 'node:child_process';
 import {once} from 'node:events';
-import {fileURLToPath} from 'node:url';
+import {mkdtempSync, rmSync} from 'node:fs';
+import {join} from 'node:path';
+import {buildSync} from 'esbuild';
+import manifest from '../../../package.json';
+import {fromRoot} from '../../../scripts/lib/tools';
 import {PASSWORD} from './company';
 
-const CLI = fileURLToPath(new URL('../../src/cli.ts', import.meta.url));
 const running = new Set<ChildProcess>();
 
 export const INIT = [
@@ -11,8 +14,25 @@ export const INIT = [
   ...['--currency', 'EUR', '--country', 'DE', '--time-zone', 'Europe/Berlin'],
 ];
 
+/** A bundle starts three times as fast as the source. It lies as deep as dist/server does. */
+function bundleCommands() {
+  const outdir = mkdtempSync(fromRoot('node_modules', '.wfs-cli-'));
+  buildSync({
+    entryPoints: [fromRoot('server', 'src', 'cli.ts')],
+    external: Object.keys(manifest.dependencies),
+    bundle: true,
+    splitting: true,
+    platform: 'node',
+    format: 'esm',
+    outdir,
+    outExtension: {'.js': '.mjs'},
+  });
+  return outdir;
+}
+
 function spawnCommand(args: string[], env: Record<string, string>) {
-  const child = spawn(process.execPath, ['--import', 'tsx', CLI, ...args], {
+  const bundle = bundleCommands();
+  const child = spawn(process.execPath, [join(bundle, 'cli.mjs'), ...args], {
     env: {
       ...process.env,
       HOST: '127.0.0.1',
@@ -29,6 +49,7 @@ function spawnCommand(args: string[], env: Record<string, string>) {
   child.stderr.on('data', data => (output.stderr += data));
   const ended = once(child, 'close').then(([code]) => {
     running.delete(child);
+    rmSync(bundle, {recursive: true});
     return {code, ...output};
   });
   return {child, output, ended};

@@ -14,7 +14,13 @@ type Release = () => Promise<void>;
  * and ends the moment that process dies.
  */
 export async function lockFolder(directory: string): Promise<Release> {
-  await mkdir(`${directory}.lock`, {recursive: true, mode: 0o700});
+  await mkdir(`${directory}.lock`, {recursive: true, mode: 0o700}).catch(
+    ({code}: NodeJS.ErrnoException) => {
+      throw new SetupError(
+        `DATA_DIR must be a folder that this user may write to (${code}).`,
+      );
+    },
+  );
   const folder = await realpath(`${directory}.lock`);
   const claim = process.platform === 'win32' ? claimPipe : claimSocket;
   const release = await claim(folder);

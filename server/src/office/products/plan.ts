@@ -6,7 +6,7 @@ import {
 } from '@wfs/domain';
 import type {Actor} from '../../context';
 import type {CompanyRow, ProductRow, VariantRow} from '../../db/tables';
-import {demand} from '../../errors';
+import {badInput, demand} from '../../errors';
 import type {Move} from '../../stock/levels';
 import type {WithId} from '../collection';
 import {eachChild, idTaken, nullableText, required, tidyPrice} from '../input';
@@ -106,6 +106,15 @@ function openingStock(
   catalogue: Catalogue,
 ): Move[] {
   if (after.has_variants) {
+    const perVariant = input.variants?.some(
+      variant => variant.opening_stock !== undefined,
+    );
+    if (!before && input.opening_stock && !perVariant) {
+      throw badInput(
+        'opening_stock',
+        'must be given for each variant, because this product has variants.',
+      );
+    }
     return (input.variants ?? [])
       .filter(variant => !catalogue.variants.has(variant.id))
       .map(({id, opening_stock = 0}) => ({

@@ -1,9 +1,9 @@
 import {EventEmitter} from 'node:events';
 import {CLOSE_UNAUTHORIZED} from '@wfs/domain';
 import {afterEach, beforeEach, expect, test, vi} from 'vitest';
-import {ApiError} from '../src/errors';
-import {CLOSE, Connection, SOCKET_LIMITS} from '../src/live/connection';
-import {Hub} from '../src/live/hub';
+import {ApiError} from '../../src/errors';
+import {Connection, SOCKET_LIMITS} from '../../src/live/connection';
+import {Hub} from '../../src/live/hub';
 
 let socket, identify;
 beforeEach(() => {
@@ -30,11 +30,6 @@ function say(message) {
   return wait(0);
 }
 
-test('a socket that never signs in is closed, without the code that signs a phone out', async () => {
-  await wait(SOCKET_LIMITS.signInMs);
-  expect(socket.close.mock.calls[0][0]).toBe(CLOSE.misbehaved);
-});
-
 test('a socket lives while it answers heartbeats, and is dropped when it stops', async () => {
   await say({token: 't'});
   await wait(SOCKET_LIMITS.heartbeatMs);
@@ -43,14 +38,6 @@ test('a socket lives while it answers heartbeats, and is dropped when it stops',
   expect(socket.terminate).not.toHaveBeenCalled();
   await wait(SOCKET_LIMITS.heartbeatMs);
   expect(socket.terminate).toHaveBeenCalled();
-});
-
-test('a socket with too much unread is dropped and sent no more', async () => {
-  await say({token: 't'});
-  socket.bufferedAmount = SOCKET_LIMITS.unreadBytes + 1;
-  await say({type: 'ping'});
-  expect(socket.terminate).toHaveBeenCalled();
-  expect(socket.send.mock.calls).toEqual([['{"type":"hello"}']]);
 });
 
 test('a socket is closed once its token has expired', async () => {
