@@ -6,6 +6,7 @@ import {gutter, palette} from '../../constants/theme';
 import type {ProductFilter} from '../../features/catalogue/search';
 import {useListAnchoring} from '../../hooks/useListAnchoring';
 import {AppText} from '../ui/AppText';
+import {ListCell} from '../ui/ListCell';
 import {NoProducts} from './NoProducts';
 import {ProductRow} from './ProductRow';
 import {ProductsUnavailable} from './ProductsUnavailable';
@@ -41,6 +42,7 @@ export const ProductList = memo(({onOpen, ...filter}: Props): ReactElement => {
       data={products}
       renderItem={drawProduct}
       keyExtractor={keyOf}
+      CellRendererComponent={ListCell}
       ListEmptyComponent={
         partial ? (
           <ProductsUnavailable error={error} />

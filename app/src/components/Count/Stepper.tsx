@@ -37,6 +37,7 @@ function Step({
   );
 }
 
+/** No `selectTextOnFocus`: Android can apply it after the first digit, which the second then replaces. */
 export function Stepper({
   name,
   typed,
@@ -53,7 +54,6 @@ export function Stepper({
         aria-invalid={invalid}
         inputMode="numeric"
         enterKeyHint="done"
-        selectTextOnFocus
         // Cutting at six digits would turn a barcode scanned into this field into a count.
         maxLength={LIMITS.name}
         placeholder="?"

@@ -8,6 +8,7 @@ import {
   type UnsavedCount,
 } from '../../features/counts/unsaved';
 import {useSelectWhileFocused} from '../../hooks/useSelectWhileFocused';
+import {ListCell} from '../ui/ListCell';
 import {DraftCard} from './DraftCard';
 import {RefusedCountCard} from './RefusedCountCard';
 
@@ -43,6 +44,7 @@ export function UnsavedCountList(): ReactElement {
     <FlashList
       data={counts}
       keyExtractor={keyOf}
+      CellRendererComponent={ListCell}
       renderItem={({item}) =>
         'tallies' in item ? (
           <DraftCard draft={item} />

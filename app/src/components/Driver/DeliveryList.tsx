@@ -8,6 +8,7 @@ import {useOrderPagesInfiniteQuery} from '../../features/orders/ordersApi';
 import {usePullToRefresh} from '../../hooks/usePullToRefresh';
 import {useSelectWhileFocused} from '../../hooks/useSelectWhileFocused';
 import {useSession} from '../../hooks/useSession';
+import {ListCell} from '../ui/ListCell';
 import {DeliveryCard} from './DeliveryCard';
 import {NoDeliveries} from './NoDeliveries';
 import {RefusedResults} from './RefusedResults';
@@ -29,6 +30,7 @@ export function DeliveryList(): ReactElement {
       data={orders}
       renderItem={({item}) => <DeliveryCard id={item.id} />}
       keyExtractor={order => order.id}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={<RefusedResults />}
       ListEmptyComponent={
         <NoDeliveries

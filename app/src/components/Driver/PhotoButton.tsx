@@ -13,8 +13,8 @@ import {Problem} from '../ui/Problem';
 type Step = 'idle' | 'aiming' | 'keeping' | 'not_kept' | CameraUnavailable;
 
 const WHY_DISABLED: Partial<Record<Step, string>> = {
-  denied: 'Allow the camera in your settings, or finish without a photo.',
-  no_camera: 'This device has no camera. Finish without a photo.',
+  denied: 'The app may not use the camera',
+  no_camera: 'This device has no camera',
 };
 
 /** Stays pressable when the camera is denied, for when the user has allowed it since. */
@@ -38,7 +38,7 @@ export function PhotoButton({
   return (
     <>
       <Button
-        small
+        small={!whyDisabled}
         look={whyDisabled ? 'plain' : 'raised'}
         icon={whyDisabled ? CameraOff : Camera}
         label={whyDisabled ? 'Photo disabled' : label}

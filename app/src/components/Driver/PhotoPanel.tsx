@@ -1,5 +1,6 @@
 import Camera from 'lucide-react-native/icons/camera';
 import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {removePhoto} from '../../features/delivery/photos';
 import {selectPhotoOf} from '../../features/delivery/selectors';
 import {useDispatcher, useSelect} from '../../store/hooks';
@@ -30,19 +31,30 @@ export function PhotoPanel({orderId}: {orderId: string}): ReactElement {
       title="Photo"
       icon={Camera}
       aside={
-        photo.held ? (
-          <Button
-            small
-            look="link"
-            label="Remove"
-            onPress={() => dispatch(removePhoto(photo))}
-          />
-        ) : (
-          <Pill label="Photo waiting" tone="amber" />
-        )
+        <Pill
+          label={photo.held ? 'Goes with Finish' : 'Photo waiting'}
+          tone="amber"
+        />
       }>
-      <PhotoPreview key={photo.id} id={photo.id} />
-      {photo.held && <PhotoButton orderId={orderId} label="Retake" />}
+      <View style={styles.photo}>
+        <PhotoPreview key={photo.id} id={photo.id} />
+        {photo.held && (
+          <View style={styles.choices}>
+            <PhotoButton orderId={orderId} label="Retake" />
+            <Button
+              small
+              look="link"
+              label="Remove"
+              onPress={() => dispatch(removePhoto(photo))}
+            />
+          </View>
+        )}
+      </View>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  photo: {flexDirection: 'row'},
+  choices: {flex: 3},
+});

@@ -19,5 +19,5 @@ export function PhotoPreview({id}: {id: string}): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  picture: {height: 140, backgroundColor: palette.charcoal},
+  picture: {flex: 2, minHeight: 88, backgroundColor: palette.charcoal},
 });

@@ -1,8 +1,8 @@
 import type {Product} from '@wfs/domain';
 import Barcode from 'lucide-react-native/icons/barcode';
+import Coins from 'lucide-react-native/icons/coins';
 import Hash from 'lucide-react-native/icons/hash';
 import Package from 'lucide-react-native/icons/package';
-import Receipt from 'lucide-react-native/icons/receipt';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {palette} from '../../constants/theme';
@@ -72,7 +72,7 @@ export function ProductCard({product, variantId}: Props): ReactElement {
       />
       {cost !== undefined && (
         <Fact
-          icon={Receipt}
+          icon={Coins}
           label="Purchase price"
           value={formatMoney(cost, currency)}
         />
