@@ -54,6 +54,16 @@ module.exports = {
     },
     {files: ['app/src/**'], rules: forbidImports(outsideApp)},
     {
+      files: ['app/src/**'],
+      excludedFiles: ['app/src/components/ui/List.tsx'],
+      rules: {
+        'react/forbid-elements': [
+          'error',
+          {forbid: [{element: 'FlashList', message: 'use List'}]},
+        ],
+      },
+    },
+    {
       files: ['app/src/features/**'],
       rules: forbidImports(outsideApp, [
         'react-native',

@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import type {Page} from '@wfs/domain';
 import {
   useEffect,
@@ -12,6 +11,7 @@ import {gutter, palette} from '../../constants/theme';
 import type {Question} from '../../features/answers/answersApi';
 import {useListAnchoring} from '../../hooks/useListAnchoring';
 import {AppText} from '../ui/AppText';
+import {List} from '../ui/List';
 import {Loading} from '../ui/Loading';
 import {AnswerBanner} from './AnswerBanner';
 import {Unanswered} from './Unanswered';
@@ -55,7 +55,7 @@ export function AnswerList<Row extends {id: string}>({
   return (
     <>
       <AnswerBanner answer={answer} />
-      <FlashList
+      <List
         {...anchoring}
         testID={question.request.path}
         data={rows}

@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import type {Product} from '@wfs/domain';
 import {memo, useCallback, useLayoutEffect, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
@@ -6,7 +5,7 @@ import {gutter, palette} from '../../constants/theme';
 import type {ProductFilter} from '../../features/catalogue/search';
 import {useListAnchoring} from '../../hooks/useListAnchoring';
 import {AppText} from '../ui/AppText';
-import {ListCell} from '../ui/ListCell';
+import {List} from '../ui/List';
 import {NoProducts} from './NoProducts';
 import {ProductRow} from './ProductRow';
 import {ProductsUnavailable} from './ProductsUnavailable';
@@ -37,12 +36,11 @@ export const ProductList = memo(({onOpen, ...filter}: Props): ReactElement => {
   );
 
   return (
-    <FlashList
+    <List
       {...anchoring}
       data={products}
       renderItem={drawProduct}
       keyExtractor={keyOf}
-      CellRendererComponent={ListCell}
       ListEmptyComponent={
         partial ? (
           <ProductsUnavailable error={error} />

@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import {FlashList} from '@shopify/flash-list';
 import type {Product} from '@wfs/domain';
 import {useEffect, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
@@ -11,6 +10,7 @@ import {AppText} from '../ui/AppText';
 import {BottomBar} from '../ui/BottomBar';
 import {Button} from '../ui/Button';
 import {LeaveGuard} from '../ui/LeaveGuard';
+import {List} from '../ui/List';
 import {CounterRow} from './CounterRow';
 import {usePicked} from './usePicked';
 import {useTallies} from './useTallies';
@@ -54,7 +54,7 @@ export function Counter({
 
   return (
     <>
-      <FlashList
+      <List
         data={items}
         keyExtractor={keyOf}
         renderItem={({item}) => (

@@ -1,5 +1,4 @@
 import {useFocusEffect, useNavigation} from '@react-navigation/native';
-import {FlashList} from '@shopify/flash-list';
 import {useCallback, useRef, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {itemKey} from '../../features/counts/stockItems';
@@ -8,7 +7,7 @@ import {
   type UnsavedCount,
 } from '../../features/counts/unsaved';
 import {useSelectWhileFocused} from '../../hooks/useSelectWhileFocused';
-import {ListCell} from '../ui/ListCell';
+import {List} from '../ui/List';
 import {DraftCard} from './DraftCard';
 import {RefusedCountCard} from './RefusedCountCard';
 
@@ -41,10 +40,9 @@ export function UnsavedCountList(): ReactElement {
   }
 
   return (
-    <FlashList
+    <List
       data={counts}
       keyExtractor={keyOf}
-      CellRendererComponent={ListCell}
       renderItem={({item}) =>
         'tallies' in item ? (
           <DraftCard draft={item} />

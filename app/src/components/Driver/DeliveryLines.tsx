@@ -1,8 +1,8 @@
-import {FlashList} from '@shopify/flash-list';
 import type {ReactElement} from 'react';
 import {selectCanFinish} from '../../features/delivery/selectors';
 import {useSelect} from '../../store/hooks';
 import {useOrderFields} from '../OrderDetail/useOrderFields';
+import {List} from '../ui/List';
 import {DeliveryLineCard} from './DeliveryLineCard';
 import {StopSummary} from './StopSummary';
 
@@ -10,7 +10,7 @@ export function DeliveryLines({orderId}: {orderId: string}): ReactElement {
   const {lines} = useOrderFields(orderId, 'lines');
   const open = useSelect(state => selectCanFinish(state, orderId));
   return (
-    <FlashList
+    <List
       data={lines}
       keyExtractor={line => line.id}
       renderItem={({item}) => (

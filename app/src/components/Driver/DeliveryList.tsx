@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import type {Order} from '@wfs/domain';
 import {useMemo, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
@@ -8,7 +7,7 @@ import {useOrderPagesInfiniteQuery} from '../../features/orders/ordersApi';
 import {usePullToRefresh} from '../../hooks/usePullToRefresh';
 import {useSelectWhileFocused} from '../../hooks/useSelectWhileFocused';
 import {useSession} from '../../hooks/useSession';
-import {ListCell} from '../ui/ListCell';
+import {List} from '../ui/List';
 import {DeliveryCard} from './DeliveryCard';
 import {NoDeliveries} from './NoDeliveries';
 import {RefusedResults} from './RefusedResults';
@@ -25,12 +24,11 @@ export function DeliveryList(): ReactElement {
   const pull = usePullToRefresh(refetch);
 
   return (
-    <FlashList<Order>
+    <List<Order>
       {...pull}
       data={orders}
       renderItem={({item}) => <DeliveryCard id={item.id} />}
       keyExtractor={order => order.id}
-      CellRendererComponent={ListCell}
       ListHeaderComponent={<RefusedResults />}
       ListEmptyComponent={
         <NoDeliveries

@@ -1,9 +1,9 @@
-import {FlashList} from '@shopify/flash-list';
 import {memo, useCallback, useMemo, useRef, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Row} from '../../features/orders/rowOrder';
 import {toggleLine} from '../../features/orders/taps';
 import {useDispatcher} from '../../store/hooks';
+import {List} from '../ui/List';
 import {CustomerCard} from './CustomerCard';
 import {LineRow} from './LineRow';
 import {LinesFoot, LinesHead, NothingRemaining} from './LinesFrame';
@@ -63,7 +63,7 @@ export const LineList = memo(
     );
 
     return (
-      <FlashList
+      <List
         testID="order-lines"
         data={rows}
         renderItem={drawRow}

@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import type {OrderSummary} from '@wfs/domain';
 import Package from 'lucide-react-native/icons/package';
 import {memo, type ReactElement} from 'react';
@@ -8,6 +7,7 @@ import type {OrderFilter} from '../../features/orders/ordersApi';
 import {useListAnchoring} from '../../hooks/useListAnchoring';
 import {useSelect} from '../../store/hooks';
 import {EmptyState} from '../ui/EmptyState';
+import {List} from '../ui/List';
 import {LoadFailure} from '../ui/LoadFailure';
 import {Loading} from '../ui/Loading';
 import {OrderCard} from './OrderCard';
@@ -56,7 +56,7 @@ export const OrderList = memo((filter: OrderFilter): ReactElement => {
   }
 
   return (
-    <FlashList
+    <List
       {...anchoring}
       data={orders}
       renderItem={drawOrder}

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import type {FlashListRef} from '@shopify/flash-list';
 import {
   PURCHASE_STATUS_LABELS,
   receiptRefusal,
@@ -11,6 +11,7 @@ import {Keyboard} from 'react-native';
 import {totalShortfall} from '../../features/receiving/receiptForm';
 import {BottomBar} from '../ui/BottomBar';
 import {LeaveGuard} from '../ui/LeaveGuard';
+import {List} from '../ui/List';
 import {Pill} from '../ui/Pill';
 import {Screen} from '../ui/Screen';
 import {bindField} from '../ui/TextField';
@@ -57,7 +58,7 @@ export function ReceiptPage({order}: {order: PurchaseOrder}): ReactElement {
           />
         }
       />
-      <FlashList
+      <List
         ref={list}
         data={order.lines}
         renderItem={({item}) =>

@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import type {Finance} from '@wfs/domain';
 import {useMemo, useState, type ReactElement} from 'react';
 import {AnswerBanner} from '../../components/Answers/AnswerBanner';
@@ -7,6 +6,7 @@ import {useAnswer} from '../../components/Answers/useAnswer';
 import {FinanceTiles} from '../../components/Finance/FinanceTiles';
 import {TopProducts} from '../../components/Finance/TopProducts';
 import {WarningItem} from '../../components/Finance/WarningItem';
+import {List} from '../../components/ui/List';
 import {Screen} from '../../components/ui/Screen';
 import {TopBar} from '../../components/ui/TopBar';
 import {
@@ -32,7 +32,7 @@ export function FinanceScreen(): ReactElement {
     <Screen>
       <TopBar title="Finance" />
       <AnswerBanner answer={answer} />
-      <FlashList
+      <List
         data={rows}
         renderItem={({item}) => (
           <WarningItem
