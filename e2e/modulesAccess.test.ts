@@ -15,7 +15,7 @@ inBrowser('the other modules', world => {
     [320, 100],
     [390, 200],
   ])(
-    'meet WCAG AA and clip nothing at %i dp and %i%% text',
+    'meet WCAG AA and clip nothing at %i dp and %i percent text',
     async (width, percent) => {
       const {company} = world;
       const apron = await addApron(company, {

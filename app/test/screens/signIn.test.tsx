@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {services} from '../../src/store/services';
 import {
+  cachedText,
   fake,
   launchApp,
   meanwhile,
@@ -136,12 +137,7 @@ describe('while signed in', () => {
     await meanwhile(() => fake.office.saveUser({id: user.id, permissions: []}));
     await pass(1_000);
     expect(tabNames()).toEqual(['Settings']);
-    const {cacheStorage} = services;
-    expect(
-      JSON.stringify(
-        await cacheStorage.getMany(await cacheStorage.getAllKeys()),
-      ),
-    ).not.toContain('A-100');
+    expect(await cachedText()).not.toContain('A-100');
   });
 
   it('hides the module that answers 403', async () => {

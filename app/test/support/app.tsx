@@ -92,3 +92,10 @@ export async function type(label: string, text: string) {
 
 export const tabNames = () =>
   screen.getAllByRole('tab').map(tab => tab.props.accessibilityLabel);
+
+export async function cachedText() {
+  const {cacheStorage} = services;
+  return JSON.stringify(
+    await cacheStorage.getMany(await cacheStorage.getAllKeys()),
+  );
+}

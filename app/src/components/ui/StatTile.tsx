@@ -31,7 +31,7 @@ export function StatTile({
   onPress,
 }: Props): ReactElement {
   const {ink} = tones[tone];
-  const name = `${label}: ${value}. ${note}`;
+  const name = `${value} ${label}. ${note}`;
   const face = ({pressed}: {pressed: boolean}): ReactElement => (
     <View
       style={[styles.tile, {borderTopColor: ink}, pressed && styles.pressed]}>

@@ -1,6 +1,7 @@
 import {authRoutes} from './auth';
 import {countRoutes} from './counts';
 import {dashboardRoutes} from './dashboard';
+import {deliveryRoutes} from './delivery';
 import {financeRoutes} from './finance';
 import {notificationRoutes} from './notifications';
 import {orderRoutes} from './orders';
@@ -16,6 +17,7 @@ export const ROUTES = {
   ...authRoutes,
   ...countRoutes,
   ...dashboardRoutes,
+  ...deliveryRoutes,
   ...financeRoutes,
   ...notificationRoutes,
   ...orderRoutes,
