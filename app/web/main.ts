@@ -2,6 +2,7 @@ import {AppRegistry} from 'react-native';
 import App from '../App';
 import {name} from '../app.json';
 import {keepAppOffline} from './offline';
+import {quickenTaps} from './quickTaps';
 import {keepTabOrder} from './tabOrder';
 
 AppRegistry.registerComponent(name, () => App);
@@ -10,6 +11,7 @@ AppRegistry.runApplication(name, {
 });
 
 keepTabOrder();
+quickenTaps();
 
 // Browsers offer service workers only over HTTPS and on localhost.
 if (!__DEV__ && 'serviceWorker' in navigator) {

@@ -1,4 +1,11 @@
-import {memo, useCallback, useMemo, useRef, type ReactElement} from 'react';
+import {
+  memo,
+  useCallback,
+  useDeferredValue,
+  useMemo,
+  useRef,
+  type ReactElement,
+} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Row} from '../../features/orders/rowOrder';
 import {toggleLine} from '../../features/orders/taps';
@@ -62,6 +69,9 @@ export const LineList = memo(
       [orderId],
     );
 
+    // It starts out of sight, so the first paint need not wait for it.
+    const footer = useDeferredValue<ReactElement | null>(below, null);
+
     return (
       <List
         testID="order-lines"
@@ -71,7 +81,7 @@ export const LineList = memo(
         onScroll={onScroll}
         ListHeaderComponent={above}
         ListEmptyComponent={NothingRemaining}
-        ListFooterComponent={below}
+        ListFooterComponent={footer}
         contentContainerStyle={styles.inset}
       />
     );

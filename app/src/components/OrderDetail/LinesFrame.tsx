@@ -3,6 +3,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {palette, radii} from '../../constants/theme';
+import {selectOrderedLines} from '../../features/orders/rowOrder';
 import {useSession} from '../../hooks/useSession';
 import {useSelect} from '../../store/hooks';
 import {countOf, formatMoney} from '../../utils/numbers';
@@ -14,11 +15,9 @@ import {useOrderFields} from './useOrderFields';
 
 /** The rows are list items, so the card around them comes as a head and a foot. */
 export function LinesHead({orderId}: {orderId: string}): ReactElement {
-  const title = useSelect(state => {
-    const lines = state.orders.byId[orderId]?.lines ?? [];
-    const units = lines.reduce((sum, line) => sum + line.quantity, 0);
-    return `${countOf(lines.length, 'line')} · ${countOf(units, 'unit')}`;
-  });
+  const lines = useSelect(state => selectOrderedLines(state, orderId));
+  const units = lines.reduce((sum, line) => sum + line.quantity, 0);
+  const title = `${countOf(lines.length, 'line')} · ${countOf(units, 'unit')}`;
   return <Card title={title} icon={ListChecks} style={styles.head} />;
 }
 

@@ -2,7 +2,7 @@ import {createSelector} from '@reduxjs/toolkit';
 import type {OrderLine, Refusal} from '@wfs/domain';
 import {selectWritesTo} from '../outbox/selectors';
 import type {AppState} from '../state';
-import {linesById} from './merge';
+import {findLine} from './lineIndex';
 import type {LineEdit} from './officeEdits';
 import {isReadyWrite, selectShownOrder} from './shownOrder';
 import {selectCanMark} from './taps';
@@ -38,7 +38,7 @@ export function selectLineState(
   lineId: string,
 ): LineState {
   const order = selectShownOrder(state, orderId);
-  const line = order && linesById(order).get(lineId);
+  const line = findLine(order, lineId);
   const memo = state.memos[orderId];
   const edit = memo?.edits[lineId];
   return {

@@ -1,33 +1,6 @@
 import {copyWithStructuralSharing} from '@reduxjs/toolkit/query';
-import {
-  isInWarehouse,
-  statusFromReadiness,
-  type LineReadiness,
-  type Order,
-  type OrderLine,
-} from '@wfs/domain';
-
-const indexes = new WeakMap<OrderLine[], Map<string, OrderLine>>();
-
-export function linesById({lines}: Order): Map<string, OrderLine> {
-  const index =
-    indexes.get(lines) ?? new Map(lines.map(line => [line.id, line]));
-  indexes.set(lines, index);
-  return index;
-}
-
-/** The order with these lines, and the count and status that follow from them. */
-export function withLines(order: Order, lines: OrderLine[]): Order {
-  const readyCount = lines.filter(line => line.ready).length;
-  return {
-    ...order,
-    lines,
-    ready_count: readyCount,
-    status: isInWarehouse(order.status)
-      ? statusFromReadiness(readyCount, lines.length)
-      : order.status,
-  };
-}
+import type {LineReadiness, Order} from '@wfs/domain';
+import {findLine, withLines, withReadiness} from './lineIndex';
 
 /**
  * Takes in a whole order. Replies arrive in any sequence, so neither the order
@@ -41,7 +14,7 @@ export function mergeOrder(cached: Order | undefined, incoming: Order): Order {
   const lines = incoming.lines.map(sent => {
     const line = {...sent};
     delete line.unit_cost;
-    const known = cached && linesById(cached).get(line.id);
+    const known = findLine(cached, line.id);
     return known && known.rev > line.rev
       ? known
       : copyWithStructuralSharing(known, line);
@@ -65,19 +38,16 @@ export function mergeReadiness(
   version: number,
   changed: readonly LineReadiness[],
 ): Order {
-  const changes = new Map(changed.map(line => [line.id, line]));
-  const lines = cached.lines.map(line => {
-    const change = changes.get(line.id);
-    if (change?.rev !== line.rev + 1) {
-      return line;
-    }
-    const {rev, ready, ready_by, ready_by_name, ready_at} = change;
-    return {...line, rev, ready, ready_by, ready_by_name, ready_at};
-  });
-  if (version === cached.version + 1) {
-    return withLines({...cached, version}, lines);
-  }
-  return lines.every((line, index) => line === cached.lines[index])
-    ? cached
-    : withLines(cached, lines);
+  const lines = changed.flatMap(
+    ({id, rev, ready, ready_by, ready_by_name, ready_at}) => {
+      const line = findLine(cached, id);
+      return line?.rev === rev - 1
+        ? {...line, rev, ready, ready_by, ready_by_name, ready_at}
+        : [];
+    },
+  );
+  return withReadiness(
+    version === cached.version + 1 ? {...cached, version} : cached,
+    lines,
+  );
 }

@@ -1,6 +1,6 @@
 import {variantLabel, type Order, type OrderLine} from '@wfs/domain';
 import {countOf} from '../../utils/numbers';
-import {linesById} from './merge';
+import {findLine} from './lineIndex';
 
 /** What the office did to a line. It is news until the line's `rev` moves on. */
 export type LineEdit = {rev: number} & (
@@ -37,11 +37,11 @@ function editOf(
 /** Compares the order as this phone showed it with the server's new one. */
 export function findOfficeEdits(shown: Order, next: Order): OfficeEdits | null {
   const edits = next.lines.flatMap(line => {
-    const edit = editOf(linesById(shown).get(line.id), line);
+    const edit = editOf(findLine(shown, line.id), line);
     return edit ? [[line.id, edit] as const] : [];
   });
   const putBack = shown.lines.filter(
-    line => line.ready && !linesById(next).has(line.id),
+    line => line.ready && !findLine(next, line.id),
   );
   return edits.length + putBack.length === 0
     ? null

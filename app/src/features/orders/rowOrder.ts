@@ -1,6 +1,7 @@
 import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
 import type {OrderLine} from '@wfs/domain';
 import type {AppState} from '../state';
+import {indexOf} from './lineIndex';
 import {selectShownOrder} from './shownOrder';
 
 export type LineFilter = 'all' | 'remaining';
@@ -12,18 +13,46 @@ export interface Row {
   position: number | null;
 }
 
-/** The rows that belong under the filter right now: goods to put back, then the lines. */
-export const selectRows = createSelector(
-  selectShownOrder,
+const NO_LINES: OrderLine[] = [];
+
+/** What was ordered. It stays the same array through taps, so its readiness is out of date. */
+export function selectOrderedLines(
+  state: AppState,
+  orderId: string,
+): readonly OrderLine[] {
+  const order = state.orders.byId[orderId];
+  return order ? indexOf(order).lines : NO_LINES;
+}
+
+const selectAllRows = createSelector(
+  selectOrderedLines,
   (state: AppState, orderId: string) => state.memos[orderId]?.putBack,
-  (_state: AppState, _orderId: string, filter: LineFilter) => filter,
-  (order, putBack, filter): Row[] => [
-    ...Object.values(putBack ?? {}).map(line => ({line, position: null})),
-    ...(order?.lines ?? [])
-      .map((line, index) => ({line, position: index + 1}))
-      .filter(({line}) => filter === 'all' || !line.ready),
+  (lines, putBack = {}): Row[] => [
+    ...Object.values(putBack).map(line => ({line, position: null})),
+    ...lines.map((line, index) => ({line, position: index + 1})),
   ],
 );
+
+const selectRemainingRows = createSelector(
+  selectAllRows,
+  selectShownOrder,
+  (rows, order): Row[] =>
+    rows.filter(
+      ({position}) => !position || !order?.lines[position - 1]?.ready,
+    ),
+);
+
+/** The rows that belong under the filter right now: goods to put back, then the lines. */
+export function selectRows(
+  state: AppState,
+  orderId: string,
+  filter: LineFilter,
+): Row[] {
+  return (filter === 'all' ? selectAllRows : selectRemainingRows)(
+    state,
+    orderId,
+  );
+}
 
 const idsOf = weakMapMemoize(
   (rows: Row[]) => new Set(rows.map(row => row.line.id)),

@@ -9,7 +9,7 @@ import {
 import {selectWritesTo} from '../outbox/selectors';
 import type {QueuedDelivery, QueuedReady, Write} from '../outbox/writes';
 import type {AppState} from '../state';
-import {linesById, withLines} from './merge';
+import {findLine, withReadiness} from './lineIndex';
 
 export const isReadyWrite = (write: Write): write is QueuedReady =>
   write.kind === 'ready';
@@ -24,7 +24,7 @@ function withWaitingTaps(
 ): Order {
   const tapped = new Map<string, OrderLine>();
   const lineNow = (id: string): OrderLine | undefined =>
-    tapped.get(id) ?? linesById(order).get(id);
+    tapped.get(id) ?? findLine(order, id);
   for (const tap of taps) {
     const lines = tap.lines.flatMap(({id}) => lineNow(id) ?? []);
     for (const change of judgeReady({...order, lines}, tap, actor, tap.made_at)
@@ -32,12 +32,7 @@ function withWaitingTaps(
       tapped.set(change.id, {...lineNow(change.id)!, ...change});
     }
   }
-  return tapped.size === 0
-    ? order
-    : withLines(
-        order,
-        order.lines.map(line => tapped.get(line.id) ?? line),
-      );
+  return withReadiness(order, [...tapped.values()]);
 }
 
 /** The server's order with this phone's waiting writes laid over it, judged as the server will. */

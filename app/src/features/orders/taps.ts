@@ -5,7 +5,7 @@ import {enqueue} from '../outbox/enqueue';
 import {selectWritesTo} from '../outbox/selectors';
 import type {AppState, AppThunk} from '../state';
 import {refusalsCleared} from './memosSlice';
-import {linesById} from './merge';
+import {findLine} from './lineIndex';
 import {isReadyWrite, selectShownOrder} from './shownOrder';
 
 export function selectCanMark(state: AppState, orderId: string): boolean {
@@ -55,7 +55,7 @@ export const toggleLine =
   (orderId: string, lineId: string): AppThunk =>
   (dispatch, getState) => {
     const order = selectShownOrder(getState(), orderId);
-    const line = order && linesById(order).get(lineId);
+    const line = findLine(order, lineId);
     if (line) {
       dispatch(setReady(orderId, [line], !line.ready));
     }
@@ -81,7 +81,7 @@ export function selectUndoable(
 ): OrderLine[] {
   const order = selectShownOrder(state, orderId);
   return prepared.flatMap(({id, rev}) => {
-    const line = order && linesById(order).get(id);
+    const line = findLine(order, id);
     return line?.rev === rev && line.ready_by === state.auth.session?.user.id
       ? [line]
       : [];

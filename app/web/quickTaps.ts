@@ -1,0 +1,51 @@
+const STILL_PIXELS = 8;
+const SETTLED_MS = 150;
+
+/**
+ * Ticks a line as the finger lifts, as a phone does. A browser first plays a mouse's
+ * events, which doubles the wait. It still judges any touch that moved or met a scroll.
+ */
+export function quickenTaps(): void {
+  let scrolledAt = -Infinity;
+  let start: Touch | undefined;
+  const watching = {capture: true, passive: true};
+
+  document.addEventListener(
+    'scroll',
+    ({timeStamp}) => {
+      scrolledAt = timeStamp;
+      start = undefined;
+    },
+    watching,
+  );
+  document.addEventListener(
+    'touchstart',
+    ({touches, timeStamp}) => {
+      const settled = timeStamp - scrolledAt > SETTLED_MS;
+      start = settled && touches.length === 1 ? touches[0] : undefined;
+    },
+    watching,
+  );
+  // The browser has taken the touch for a drag.
+  document.addEventListener(
+    'pointercancel',
+    () => (start = undefined),
+    watching,
+  );
+
+  window.addEventListener('touchend', event => {
+    const [end] = event.changedTouches;
+    const row = (event.target as Element).closest<HTMLElement>(
+      '[role="checkbox"]',
+    );
+    const still =
+      start &&
+      end &&
+      Math.hypot(end.clientX - start.clientX, end.clientY - start.clientY) <
+        STILL_PIXELS;
+    if (row && still && event.cancelable) {
+      event.preventDefault();
+      row.click();
+    }
+  });
+}
