@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {beforeEach, expect, test} from 'vitest';
+import {setReady} from '../src/orders/ready';
 import {ok, onEachDatabase} from './support';
 
 onEachDatabase('Ready writes', server => {
@@ -224,6 +225,59 @@ onEachDatabase('Ready writes', server => {
       200,
       ...Array(19).fill(409),
     ]);
+  });
+
+  test('taps that arrive together each get their own outcome, name and costs', async () => {
+    const picker = await company.addUser(['orders'], {display_name: 'Pia'});
+    const [second, third] = [
+      await company.addOrder(),
+      await company.addOrder(),
+    ];
+    const tap = async (user, {id, lines: [line]}, rev = 0) =>
+      setReady(
+        server.app,
+        await server.app.authenticator.identify(user.token),
+        id,
+        {
+          client_id: randomUUID(),
+          ready: true,
+          lines: [{id: line.id, rev}],
+        },
+      );
+    await picker.read('/me');
+    const [mine, hers, stale] = await Promise.all([
+      tap(owner, order),
+      tap(picker, second),
+      tap(picker, third, 9),
+    ]);
+
+    expect([mine, hers].map(result => result.order.lines[0].unit_cost)).toEqual(
+      ['6.00', undefined],
+    );
+    expect(stale.refused.refusal.code).toBe('stale_line');
+    const stored = await Promise.all(
+      [order, second, third].map(({id}) => owner.read(`/orders/${id}`)),
+    );
+    expect(
+      stored.map(({ready_count, lines}) => [
+        ready_count,
+        lines[0].ready_by_name,
+      ]),
+    ).toEqual([
+      [1, 'Olga Owner'],
+      [1, 'Pia'],
+      [0, null],
+    ]);
+  });
+
+  test('one client_id sent to two orders at once applies to one', async () => {
+    const client_id = randomUUID();
+    const replies = await Promise.all(
+      [order, await company.addOrder()].map(each =>
+        owner.tap(each, each.lines[0], {client_id}),
+      ),
+    );
+    expect(replies.map(reply => reply.status).sort()).toEqual([200, 409]);
   });
 
   test('office saves made between taps lose none of them', async () => {

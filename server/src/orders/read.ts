@@ -40,11 +40,11 @@ const selectMany = selectOrders('o.id = any($2)', 'l.order_id = o.id');
 // Written so that the planner finds the lines by their own ids, never by walking
 // the order, and keeps one plan however many ids there are.
 const selectSomeLines = selectOrders(
-  'o.id = $2',
-  'l.id = any((select $3::uuid[])::uuid[]) and l.order_id is not distinct from o.id',
+  'o.id = any(array(select jsonb_object_keys($2::jsonb)::uuid))',
+  'l.id = any(($2::jsonb ->> o.id::text)::uuid[]) and l.order_id is not distinct from o.id',
 );
 
-function hideCosts(order: Order, actor: Actor): Order {
+export function hideCosts(order: Order, actor: Actor): Order {
   if (!can(actor, 'view_cost')) {
     for (const line of order.lines) {
       line.unit_cost = undefined;
@@ -67,20 +67,30 @@ export async function readOrders(
     .map(order => hideCosts(order, actor));
 }
 
-/** One order of the user's company, whole or with the named lines only, or a 404. */
+/** One order of the user's company, or a 404. */
 export async function readOrder(
   db: Db,
   actor: Actor,
   id: string,
-  lineIds?: readonly string[],
 ): Promise<Order> {
-  const [order] = await (lineIds
-    ? selectSomeLines(db, [actor.company_id, id, lineIds])
-    : selectOne(db, [actor.company_id, id]));
+  const [order] = await selectOne(db, [actor.company_id, id]);
   if (!order) {
     throw notFound('Order');
   }
   return hideCosts(order, actor);
+}
+
+/** Orders with only the named lines, and with their costs. */
+export function readSomeLines(
+  db: Db,
+  companyId: string,
+  wanted: {orderId: string; lines: readonly {id: string}[]}[],
+): Promise<Order[]> {
+  const lineIds = wanted.map(({orderId, lines}) => [
+    orderId,
+    `{${lines.map(line => line.id)}}`,
+  ]);
+  return selectSomeLines(db, [companyId, Object.fromEntries(lineIds)]);
 }
 
 /** In the field, an order that the user may not see does not exist. */

@@ -1,17 +1,14 @@
 import {
-  judgeReady,
   readyRefusal,
   type BulkReadyBody,
   type Order,
-  type ReadyVerdict,
-  type ReadyWrite,
   type Refusal,
 } from '@wfs/domain';
-import type {Actor, Context, Write} from '../context';
-import {sqlState, UNIQUE_VIOLATION} from '../db/failures';
-import {applyOnce, receiptFor, type Receipt} from '../writes/applyOnce';
-import {ifVisible, readOrder} from './read';
+import type {Actor, Context} from '../context';
+import {applyOnce, receiptFor} from '../writes/applyOnce';
+import {hideCosts, readOrder} from './read';
 import {storeReady} from './storeReady';
+import {judgeTaps, tryWithoutLock} from './tapBatches';
 import {lockOrder} from './update';
 
 interface Refused {
@@ -29,54 +26,39 @@ export async function setReady(
   context: Context,
   actor: Actor,
   orderId: string,
-  {client_id, ...tap}: BulkReadyBody,
+  {client_id, ready, lines}: BulkReadyBody,
 ): Promise<ReadyResult> {
-  const receipt = receiptFor(actor, client_id, ['ready', orderId, tap]);
-  let changed = await tryWithoutLock(context, actor, orderId, tap, receipt);
-  if (changed) {
-    return {order: changed, refused: null};
+  const receipt = receiptFor(actor, client_id, [
+    'ready',
+    orderId,
+    {ready, lines},
+  ]);
+  const at = context.now().toISOString();
+  const tap = {ready, lines, orderId, actor, at, receipt};
+  let changed = await tryWithoutLock(context.db, tap);
+  let refused: Refused | null = null;
+
+  if (!changed) {
+    const {outcome} = await applyOnce(context, actor, receipt, async write => {
+      const {status} = await lockOrder(write, orderId);
+      const judged = await judgeTaps(
+        write.db,
+        actor.company_id,
+        new Map([[orderId, {...tap, receipt: undefined}]]),
+      );
+      [changed] = await storeReady(write.db, actor.company_id, judged);
+      const lineIds = judged.flatMap(({verdict}) => verdict.refused);
+      return lineIds.length > 0
+        ? {lineIds, refusal: readyRefusal(status)}
+        : null;
+    });
+    refused = outcome;
   }
-
-  const {outcome} = await applyOnce(context, actor, receipt, async write => {
-    await lockOrder(write, orderId);
-    const {order, verdict} = await judge(write, orderId, tap);
-    changed = await storeReady(write, order, verdict);
-    return verdict.refused.length > 0
-      ? {lineIds: verdict.refused, refusal: readyRefusal(order.status)}
-      : null;
-  });
-  return changed && !outcome
-    ? {order: changed, refused: null}
-    : {order: await readOrder(context.db, actor, orderId), refused: outcome};
-}
-
-/** Two round trips for the usual tap: new, accepted, and with nobody else writing to the order. */
-async function tryWithoutLock(
-  {db, now}: Context,
-  actor: Actor,
-  orderId: string,
-  tap: ReadyWrite,
-  receipt: Receipt,
-): Promise<Order | undefined> {
-  const write = {db, actor, at: now().toISOString()};
-  const {order, verdict} = await judge(write, orderId, tap);
-  if (verdict.refused.length > 0) {
-    return undefined;
-  }
-  return storeReady(write, order, verdict, receipt).catch((error: unknown) => {
-    if (sqlState(error) === UNIQUE_VIOLATION) {
-      return undefined; // The client_id is already known.
-    }
-    throw error;
-  });
-}
-
-async function judge(
-  {db, actor, at}: Write,
-  orderId: string,
-  tap: ReadyWrite,
-): Promise<{order: Order; verdict: ReadyVerdict}> {
-  const lineIds = tap.lines.map(line => line.id);
-  const order = ifVisible(actor, await readOrder(db, actor, orderId, lineIds));
-  return {order, verdict: judgeReady(order, tap, actor, at)};
+  return {
+    order:
+      changed && !refused
+        ? hideCosts(changed, actor)
+        : await readOrder(context.db, actor, orderId),
+    refused,
+  };
 }
