@@ -49,3 +49,8 @@ body {
   outline-offset: -2px;
   box-shadow: inset 0 0 0 4px #fff !important;
 }
+
+/* React Navigation leaves a covered tab behind the open one, painted and within the Tab key's reach. */
+[style*='z-index: -1'] {
+  content-visibility: hidden;
+}

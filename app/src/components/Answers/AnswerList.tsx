@@ -1,5 +1,6 @@
 import type {Page} from '@wfs/domain';
 import {
+  useCallback,
   useEffect,
   useMemo,
   useState,
@@ -35,6 +36,10 @@ export function AnswerList<Row extends {id: string}>({
   const {pages, error, loadMore} = answer;
   const rows = useMemo(() => pages?.flatMap(page => page.items), [pages]);
   const anchoring = useListAnchoring<Row>(question.request.path);
+  const drawRow = useCallback(
+    ({item}: {item: Row}) => <Card row={item} />,
+    [Card],
+  );
 
   // The end is reported once, maybe during a refresh or while offline.
   const [endSeenAt, setEndSeenAt] = useState<number>();
@@ -59,7 +64,7 @@ export function AnswerList<Row extends {id: string}>({
         {...anchoring}
         testID={question.request.path}
         data={rows}
-        renderItem={({item}) => <Card row={item} />}
+        renderItem={drawRow}
         keyExtractor={keyOf}
         ListEmptyComponent={pages ? empty : <Unanswered answer={answer} />}
         ListFooterComponent={pages?.at(-1)?.next ? rest : null}

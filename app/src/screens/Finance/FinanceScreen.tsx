@@ -1,5 +1,5 @@
 import type {Finance} from '@wfs/domain';
-import {useMemo, useState, type ReactElement} from 'react';
+import {useCallback, useMemo, useState, type ReactElement} from 'react';
 import {AnswerBanner} from '../../components/Answers/AnswerBanner';
 import {Unanswered} from '../../components/Answers/Unanswered';
 import {useAnswer} from '../../components/Answers/useAnswer';
@@ -27,6 +27,15 @@ export function FinanceScreen(): ReactElement {
     () => finance && warningRows(finance, unfolded),
     [finance, unfolded],
   );
+  const drawRow = useCallback(
+    ({item}: {item: WarningRow}) => (
+      <WarningItem
+        row={item}
+        onUnfold={kind => setUnfolded(kinds => [...kinds, kind])}
+      />
+    ),
+    [],
+  );
 
   return (
     <Screen>
@@ -34,12 +43,7 @@ export function FinanceScreen(): ReactElement {
       <AnswerBanner answer={answer} />
       <List
         data={rows}
-        renderItem={({item}) => (
-          <WarningItem
-            row={item}
-            onUnfold={kind => setUnfolded([...unfolded, kind])}
-          />
-        )}
+        renderItem={drawRow}
         keyExtractor={keyOf}
         getItemType={kindOf}
         ListHeaderComponent={finance && <FinanceTiles finance={finance} />}
