@@ -52,5 +52,5 @@ body {
 
 /* React Navigation leaves a covered tab behind the open one, painted and within the Tab key's reach. */
 [style*='z-index: -1'] {
-  content-visibility: hidden;
+  visibility: hidden;
 }
