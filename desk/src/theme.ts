@@ -82,7 +82,8 @@ export const theme = createTheme({
     },
     MuiTableCell: {
       styleOverrides: {
-        root: {paddingBlock: 10, overflowWrap: 'anywhere'},
+        // Only a word wider than the widest column breaks, so never an amount.
+        root: {paddingBlock: 10, maxWidth: 280, overflowWrap: 'break-word'},
         head: {whiteSpace: 'nowrap'},
       },
     },

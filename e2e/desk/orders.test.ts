@@ -60,6 +60,22 @@ inBrowser('orders at the desk', world => {
     expect(await stored(order)).toEqual(order);
   });
 
+  it('keeps an amount on one line beside a long name', async () => {
+    const {id} = await world.company.addCustomer({name: 'W'.repeat(200)});
+    await world.company.addOrder({
+      customer_id: id,
+      lines: [{quantity: 1_200, unit_price: '1249.90'}],
+    });
+    const page = await desk.openDesk(world);
+    const pieces = await page.getByText('€1,499,880.00').evaluate(cell => {
+      const range = document.createRange();
+      range.selectNodeContents(cell);
+      return [...range.getClientRects()].map(({right}) => right);
+    });
+    expect(pieces).toHaveLength(1);
+    expect(pieces[0]).toBeLessThan(desk.DESKTOP.viewport.width);
+  });
+
   it('cancels an order, after asking', async () => {
     const order = await world.company.addOrder();
     const page = await open(order);
