@@ -40,17 +40,20 @@ export function cursorExpired(): ApiError {
   });
 }
 
+// "between" holds the planner to the index of unnumbered changes, also after a
+// large import, when its statistics say that most are.
 const inspect = prepared<{
   head: Mark | null;
   stamp: string | null;
-  waiting: number;
+  waiting: true | null;
 }>(`
   select
     (select json_build_object('position', position, 'stamp', stamp) from changes
       where company_id = $1 and position is not null
       order by position desc limit 1) as head,
     (select stamp from changes where company_id = $1 and position = $2) as stamp,
-    (select count(*) from changes where company_id = $1 and position is null) as waiting`);
+    (select true from changes where company_id between $1 and $1 and position is null
+      order by company_id, seq limit 1) as waiting`);
 
 /**
  * Numbers what has committed, and returns the feed's last place. Throws a 409
