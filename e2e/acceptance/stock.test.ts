@@ -92,7 +92,7 @@ inBrowser('Receiving, Count and Lookup', world => {
       .tap();
     await see(owner, 'Sale price');
     expect(await owner.innerText('body')).toMatch(
-      /Lookup.*Saffron.*In stock\s+5/s,
+      /Lookup.*Saffron.*Low stock\s+5/s,
     );
   });
 

@@ -32,11 +32,14 @@ export async function airplaneMode(page, on) {
   if (on) {
     await page.waitForFunction(() => navigator.serviceWorker.controller);
     // Chromium's offline mode lets a request through just after a reload.
-    await page
-      .context()
-      .route('**', route => route.abort('internetdisconnected'));
-  } else {
-    await page.context().unroute('**');
+    await page.addInitScript(() => {
+      const send = window.fetch;
+      window.fetch = (...request) =>
+        sessionStorage.airplane === 'true'
+          ? Promise.reject(new TypeError('Failed to fetch'))
+          : send(...request);
+    });
   }
+  await page.evaluate(value => (sessionStorage.airplane = value), on);
   await page.context().setOffline(on);
 }

@@ -16,15 +16,13 @@ export async function readStoredSession(
 export function keepSessionStored(scope: SessionScope): void {
   const {keystore, toast} = scope.services;
   const save = (): void => {
-    keystore
-      .write(wrap(scope.getState().auth.session, FORMAT))
-      .catch(() =>
-        toast({
-          level: 'error',
-          title: 'This phone could not keep your sign-in',
-          detail: 'You will need to sign in again after closing the app.',
-        }),
-      );
+    keystore.write(wrap(scope.getState().auth.session, FORMAT)).catch(() =>
+      toast({
+        level: 'error',
+        title: 'This phone could not keep your sign-in',
+        detail: 'You will need to sign in again after closing the app.',
+      }),
+    );
   };
   save();
   scope.on(profileChanged.match, save);

@@ -12,19 +12,17 @@ function saveCount(call) {
   const {stock} = variant ?? product;
 
   function apply() {
-    world
-      .table('products')
-      .set(
-        product_id,
-        variant
-          ? {
-              ...product,
-              variants: product.variants.map(each =>
-                each === variant ? {...each, stock: counted} : each,
-              ),
-            }
-          : {...product, stock: counted},
-      );
+    world.table('products').set(
+      product_id,
+      variant
+        ? {
+            ...product,
+            variants: product.variants.map(each =>
+              each === variant ? {...each, stock: counted} : each,
+            ),
+          }
+        : {...product, stock: counted},
+    );
     const entry = {
       id: randomUUID(),
       product_id,
