@@ -12,6 +12,7 @@ export default defineConfig({
   build: {
     outDir: join(import.meta.dirname, '../dist/app'),
     emptyOutDir: true,
+    rolldownOptions: {checks: {bundlerTimings: false}},
     // One script, as on the phone: every screen must open offline.
     chunkSizeWarningLimit: 2500,
   },

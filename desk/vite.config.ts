@@ -10,6 +10,7 @@ export default defineConfig({
   build: {
     outDir: join(import.meta.dirname, '../dist/desk'),
     emptyOutDir: true,
+    rolldownOptions: {checks: {bundlerTimings: false}},
     // One script, so that a page left open over a server update still has all its parts.
     chunkSizeWarningLimit: 1500,
   },

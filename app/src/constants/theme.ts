@@ -1,5 +1,3 @@
-import type {OrderStatus} from '@wfs/domain';
-
 export const palette = {
   brand: '#FF7B00',
   brandLight: '#FF9533',
@@ -33,16 +31,6 @@ export const tones = {
 } as const;
 
 export type Tone = keyof typeof tones;
-
-export const statusTones: Record<OrderStatus, Tone> = {
-  preparing: 'amber',
-  ready: 'indigo',
-  dispatched: 'blue',
-  delivered: 'green',
-  partial: 'orange',
-  returned: 'red',
-  cancelled: 'grey',
-};
 
 export const typefaces = {
   regular: 'Poppins-Regular',

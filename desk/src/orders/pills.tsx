@@ -1,25 +1,17 @@
 import {
   ORDER_STATUS_LABELS,
+  ORDER_STATUS_TONES,
   type OrderLine,
   type OrderStatus,
 } from '@wfs/domain';
 import type {ReactElement, ReactNode} from 'react';
-import type {Tone} from '../theme';
 import {Pill} from '../ui/Pill';
 import {Remark} from '../ui/values';
 
-const TONES: Record<OrderStatus, Tone> = {
-  preparing: 'amber',
-  ready: 'indigo',
-  dispatched: 'blue',
-  delivered: 'green',
-  partial: 'orange',
-  returned: 'red',
-  cancelled: 'grey',
-};
-
 export function StatusPill({status}: {status: OrderStatus}): ReactElement {
-  return <Pill tone={TONES[status]}>{ORDER_STATUS_LABELS[status]}</Pill>;
+  return (
+    <Pill tone={ORDER_STATUS_TONES[status]}>{ORDER_STATUS_LABELS[status]}</Pill>
+  );
 }
 
 export function ReadyPill({ready}: {ready: boolean}): ReactElement {

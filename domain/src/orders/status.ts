@@ -9,6 +9,17 @@ export const ORDER_STATUSES = [
 ] as const;
 export type OrderStatus = (typeof ORDER_STATUSES)[number];
 
+/** Names of colours in the app's and the desk's themes. */
+export const ORDER_STATUS_TONES = {
+  preparing: 'amber',
+  ready: 'indigo',
+  dispatched: 'blue',
+  delivered: 'green',
+  partial: 'orange',
+  returned: 'red',
+  cancelled: 'grey',
+} as const satisfies Record<OrderStatus, string>;
+
 export const ORDER_STATUS_LABELS: Record<OrderStatus, string> = {
   preparing: 'Preparing',
   ready: 'Ready',

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
-import {destinationOf} from '@wfs/domain';
+import {destinationOf, ORDER_STATUS_TONES} from '@wfs/domain';
 import {memo, type ReactElement} from 'react';
-import {palette, statusTones, tones} from '../../constants/theme';
+import {palette, tones} from '../../constants/theme';
 import {
   selectUnmarked,
   selectUnsentResult,
@@ -28,7 +28,7 @@ export const DeliveryCard = memo(({id}: {id: string}): ReactElement | null => {
   const marked = order.line_count - unmarked;
   return (
     <StripedCard
-      tone={statusTones[order.status]}
+      tone={ORDER_STATUS_TONES[order.status]}
       onPress={() => navigate('Delivery', {id})}>
       <AppText size="body" weight="semibold">
         {order.customer.name}

@@ -2,11 +2,11 @@ import {useNavigation} from '@react-navigation/native';
 import {
   isInWarehouse,
   ORDER_STATUS_LABELS,
+  ORDER_STATUS_TONES,
   type PendingOrderRow,
   type SaleRow,
 } from '@wfs/domain';
 import type {ReactElement} from 'react';
-import {statusTones} from '../../constants/theme';
 import {selectCan} from '../../features/auth/profile';
 import {useSession} from '../../hooks/useSession';
 import {useSelect} from '../../store/hooks';
@@ -30,7 +30,7 @@ function OrderRecord({row, ...facts}: Props): ReactElement {
   return (
     <RecordCard
       {...facts}
-      tone={statusTones[row.status]}
+      tone={ORDER_STATUS_TONES[row.status]}
       title={row.number}
       pill={ORDER_STATUS_LABELS[row.status]}
       onPress={

@@ -1,8 +1,8 @@
-import type {OrderStatus} from '@wfs/domain';
+import {ORDER_STATUS_TONES, type OrderStatus} from '@wfs/domain';
 import Lock from 'lucide-react-native/icons/lock';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {radii, statusTones, tones, touch} from '../../constants/theme';
+import {radii, tones, touch} from '../../constants/theme';
 import {AppText} from '../ui/AppText';
 import {useOrderFields} from './useOrderFields';
 
@@ -20,7 +20,7 @@ const REASONS: Record<OrderStatus, string> = {
 export function LockNotice({orderId}: {orderId: string}): ReactElement {
   const {status} = useOrderFields(orderId, 'status');
   const {ink, fill} =
-    tones[status === 'cancelled' ? 'red' : statusTones[status]];
+    tones[status === 'cancelled' ? 'red' : ORDER_STATUS_TONES[status]];
   return (
     <View
       accessible

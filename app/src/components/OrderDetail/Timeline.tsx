@@ -1,11 +1,10 @@
-import {ORDER_STATUS_LABELS} from '@wfs/domain';
+import {ORDER_STATUS_LABELS, ORDER_STATUS_TONES} from '@wfs/domain';
 import Clock from 'lucide-react-native/icons/clock';
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import Truck from 'lucide-react-native/icons/truck';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type {ReactElement} from 'react';
-import {statusTones} from '../../constants/theme';
 import {formatDateTime} from '../../utils/dates';
 import {Card} from '../ui/Card';
 import {Fact} from '../ui/Fact';
@@ -48,7 +47,7 @@ export function Timeline({orderId}: {orderId: string}): ReactElement {
       {order.delivered_at && (
         <Fact
           icon={PackageCheck}
-          tone={statusTones[order.status]}
+          tone={ORDER_STATUS_TONES[order.status]}
           label={`${ending} on`}
           value={formatDateTime(order.delivered_at)}
         />

@@ -1,7 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
-import {isInWarehouse, type OrderSummary} from '@wfs/domain';
+import {
+  isInWarehouse,
+  ORDER_STATUS_TONES,
+  type OrderSummary,
+} from '@wfs/domain';
 import {memo, type ReactElement} from 'react';
-import {palette, statusTones} from '../../constants/theme';
+import {palette} from '../../constants/theme';
 import {useSession} from '../../hooks/useSession';
 import {formatRecent} from '../../utils/dates';
 import {countOf, formatMoney} from '../../utils/numbers';
@@ -17,7 +21,7 @@ export const OrderCard = memo(
     const {currency} = useSession().company;
     return (
       <StripedCard
-        tone={statusTones[order.status]}
+        tone={ORDER_STATUS_TONES[order.status]}
         onPress={() => navigation.navigate('OrderDetail', {id: order.id})}>
         <Spread>
           <AppText size="body" weight="semibold">

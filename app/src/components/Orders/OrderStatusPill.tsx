@@ -1,10 +1,16 @@
-import {ORDER_STATUS_LABELS, type OrderStatus} from '@wfs/domain';
+import {
+  ORDER_STATUS_LABELS,
+  ORDER_STATUS_TONES,
+  type OrderStatus,
+} from '@wfs/domain';
 import type {ReactElement} from 'react';
-import {statusTones} from '../../constants/theme';
 import {Pill} from '../ui/Pill';
 
 export function OrderStatusPill({status}: {status: OrderStatus}): ReactElement {
   return (
-    <Pill label={ORDER_STATUS_LABELS[status]} tone={statusTones[status]} />
+    <Pill
+      label={ORDER_STATUS_LABELS[status]}
+      tone={ORDER_STATUS_TONES[status]}
+    />
   );
 }
