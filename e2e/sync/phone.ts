@@ -35,6 +35,9 @@ export function createPhone(session, onChange) {
   let timers;
   let socket;
   let app;
+  let reported;
+
+  const report = () => onChange(reported, (reported = phone.state()));
 
   function openSocket(_url, listener) {
     const opened = {listener, inbox: [], live: false};
@@ -54,7 +57,12 @@ export function createPhone(session, onChange) {
     calls: [],
     toasts: [],
     state: () => app.store.getState(),
-    dispatch: action => app.store.dispatch(action),
+    dispatch(action) {
+      const result = app.store.dispatch(action);
+      report();
+      phone.fireTimers(0);
+      return result;
+    },
 
     async start() {
       app?.stop();
@@ -87,8 +95,8 @@ export function createPhone(session, onChange) {
       while (phone.state().auth.phase !== 'signed_in') {
         await settle();
       }
-      let before = phone.state();
-      app.store.subscribe(() => onChange(before, (before = phone.state())));
+      reported = phone.state();
+      app.store.subscribe(report);
     },
     stop: () => app.stop(),
 

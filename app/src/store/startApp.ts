@@ -46,6 +46,7 @@ export function startApp(services: Services): RunningApp {
       })
         .prepend(listeners.middleware)
         .concat(serverApi.middleware),
+    enhancers: defaults => defaults({autoBatch: {type: 'timer', timeout: 0}}),
   });
   const {dispatch, getState} = store;
   let scope: SessionScope | undefined;

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {
   fake,
   meanwhile,
@@ -50,6 +50,13 @@ describe('in a dead spot', () => {
     expect(readyOnServer(order)).toEqual(['Beans', 'Coffee']);
     expect(banner()).toHaveTextContent('Live');
     expect(toasts).toEqual([]);
+  });
+
+  it('taps keep going out in a pocket, where Android stops timers', async () => {
+    const {order} = await openOrder();
+    ['Apples', 'Beans', 'Coffee'].forEach(name => fireEvent.press(row(name)));
+    await act(async () => jest.advanceTimersByTime(0));
+    expect(readyOnServer(order)).toEqual(['Apples', 'Beans', 'Coffee']);
   });
 
   it('taps go out once the server answers, though the phone never said that the network is back', async () => {

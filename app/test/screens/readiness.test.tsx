@@ -1,6 +1,7 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, fireEventAsync, screen} from '@testing-library/react-native';
 import * as face from '../../src/components/OrderDetail/LineFace';
 import * as text from '../../src/components/ui/AppText';
+import {services} from '../../src/store/services';
 import {
   fake,
   meanwhile,
@@ -8,6 +9,7 @@ import {
   press,
   restartApp,
   setOnline,
+  spyOn,
   toasts,
 } from '../support/app';
 import {
@@ -44,12 +46,24 @@ describe('a line', () => {
     fake.trouble({route: 'ready', delayMs: 3_000});
     fireEvent.press(row('Beans'));
     expect(row('Beans')).toBeChecked();
+    await pass();
     expect(row('Beans')).toHaveTextContent(/Waiting to send/);
     expect(screen.getByText('1 of 3 ready')).toBeOnTheScreen();
 
     await pass(3_500);
     expect(row('Beans')).toHaveTextContent(/Ready · \d\d:\d\d · Pia/);
     expect(readyOnServer(order)).toEqual(['Beans']);
+  });
+
+  it('is ticked and stored before any text is redrawn or any request is made', async () => {
+    const {order} = await openOrder();
+    const texts = spyOn(text, 'AppText');
+    const stores = spyOn(services.queueStorage, 'setMany');
+    await fireEventAsync.press(row('Beans'));
+    expect(row('Beans')).toBeChecked();
+    expect(JSON.stringify(stores.mock.calls)).toContain(order.lines[1].id);
+    expect(texts).not.toHaveBeenCalled();
+    expect(readyRequests()).toEqual([]);
   });
 
   it('ignores a bounce of the finger, but not a quick tap on the next row or a second thought', async () => {
@@ -75,8 +89,8 @@ describe('a line', () => {
 
   it('redraws itself, the header, the banner and the count to pick, and nothing else', async () => {
     await openOrder();
-    const faces = jest.spyOn(face, 'LineFace');
-    const texts = jest.spyOn(text, 'AppText');
+    const faces = spyOn(face, 'LineFace');
+    const texts = spyOn(text, 'AppText');
     await tap('Beans');
     expect(new Set(faces.mock.calls.map(([{line}]) => line.name))).toEqual(
       new Set(['Beans']),
@@ -91,8 +105,6 @@ describe('a line', () => {
           ),
       ),
     ).toEqual([]);
-    faces.mockRestore();
-    texts.mockRestore();
   });
 });
 
@@ -192,6 +204,16 @@ describe('Dispatch', () => {
     await setOnline(false);
     expect(button('Dispatch')).toBeDisabled();
     expect(button('Dispatch')).toHaveProp('accessibilityHint', 'No connection');
+  });
+
+  it('does not overtake a line that was unmarked in the same instant', async () => {
+    const {order} = await openOrder();
+    await press('Prepare all');
+    const dispatch = button('Dispatch');
+    fireEvent.press(row('Beans'));
+    fireEvent.press(dispatch);
+    await pass(400);
+    expect(fake.office.order(order.id).status).toBe('preparing');
   });
 
   it('warns first when there is no driver, or goods are still to be put back', async () => {

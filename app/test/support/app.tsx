@@ -32,7 +32,18 @@ beforeEach(async () => {
   ]);
 });
 
-afterEach(() => expect(fake.faults).toEqual([]));
+const spies = [];
+
+afterEach(() => {
+  spies.splice(0).forEach(spy => spy.mockRestore());
+  expect(fake.faults).toEqual([]);
+});
+
+/** Records the calls of a function or a component until the test ends. */
+export function spyOn(module, name) {
+  spies.push(jest.spyOn(module, name));
+  return spies.at(-1);
+}
 
 /** Lets this much time go by, and whatever is due in it happen. */
 export const pass = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));

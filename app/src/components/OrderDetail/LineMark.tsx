@@ -1,21 +1,20 @@
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
-import type {ReactElement} from 'react';
+import {useContext, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {palette, radii, tones} from '../../constants/theme';
+import {Ticked} from './LineToggle';
 
 // An empty box holds the tick too, white on white, so that a tap mounts nothing.
 const TICK = <Check size={24} strokeWidth={3} color={palette.surface} />;
 const CROSS = <X size={24} strokeWidth={3} color={palette.surface} />;
 
-export function LineMark({
-  mark,
-}: {
-  mark: 'empty' | 'ticked' | 'crossed';
-}): ReactElement {
+export function LineMark({crossed}: {crossed: boolean}): ReactElement {
+  const ticked = useContext(Ticked);
   return (
-    <View style={[styles.box, styles[mark]]}>
-      {mark === 'crossed' ? CROSS : TICK}
+    <View
+      style={[styles.box, ticked && styles.ticked, crossed && styles.crossed]}>
+      {crossed ? CROSS : TICK}
     </View>
   );
 }
@@ -24,12 +23,14 @@ const styles = StyleSheet.create({
   box: {
     width: 36,
     height: 36,
+    margin: 4,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.control,
     borderWidth: 2,
+    borderColor: palette.outline,
+    backgroundColor: palette.surface,
   },
-  empty: {borderColor: palette.outline, backgroundColor: palette.surface},
   ticked: {borderColor: palette.success, backgroundColor: palette.success},
   crossed: {borderColor: tones.red.ink, backgroundColor: tones.red.ink},
 });

@@ -1,7 +1,7 @@
 import {variantLabel, type OrderLine} from '@wfs/domain';
 import X from 'lucide-react-native/icons/x';
 import {memo, type ReactElement} from 'react';
-import {Pressable, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {shallowEqual} from 'react-redux';
 import {palette, tones, touch} from '../../constants/theme';
 import {selectLineState} from '../../features/orders/lineState';
@@ -12,6 +12,7 @@ import {IconButton} from '../ui/IconButton';
 import {LineFace} from './LineFace';
 import {LineMark} from './LineMark';
 import {lineRemark, type Remark} from './lineRemark';
+import {LineToggle} from './LineToggle';
 
 const PUT_BACK: Remark = {tone: 'red', text: 'Removed: put back'};
 const REMOVED: Remark = {tone: 'grey', text: 'Removed by the office'};
@@ -69,27 +70,17 @@ export const LineRow = memo(({orderId, row, onTap}: Props): ReactElement => {
   const remark = lineRemark(line, state);
   const notTaken = line.delivery_result === 'not_taken';
   return (
-    <Pressable
-      role="checkbox"
-      aria-checked={line.ready}
-      aria-label={spokenName(line, remark)}
+    <LineToggle
+      orderId={orderId}
+      lineId={lineId}
+      label={spokenName(line, remark)}
       disabled={!canMark}
-      onPress={() => onTap(lineId)}
-      style={({pressed}) => [
-        styles.line,
-        line.ready && styles.ready,
-        edit && styles.edited,
-        notTaken && styles.alarming,
-        pressed && styles.pressed,
-      ]}>
+      onTap={onTap}
+      style={[styles.line, edit && styles.edited, notTaken && styles.alarming]}>
       <LineFace line={line} position={row.position} remark={remark}>
-        <View style={styles.slot}>
-          <LineMark
-            mark={notTaken ? 'crossed' : line.ready ? 'ticked' : 'empty'}
-          />
-        </View>
+        <LineMark crossed={notTaken} />
       </LineFace>
-    </Pressable>
+    </LineToggle>
   );
 });
 
@@ -101,18 +92,10 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderBottomWidth: 0,
     borderColor: palette.hairline,
-    backgroundColor: palette.surface,
     userSelect: 'none',
   },
-  ready: {backgroundColor: tones.green.fill},
   edited: {backgroundColor: tones.orange.fill},
   alarming: {backgroundColor: tones.red.fill},
   gone: {backgroundColor: palette.surfaceTint},
-  pressed: {backgroundColor: palette.pressed},
-  slot: {
-    width: touch.min,
-    height: touch.min,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  slot: {width: touch.min, height: touch.min},
 });

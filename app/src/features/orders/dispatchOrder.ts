@@ -40,7 +40,10 @@ export const dispatchOrder =
     number,
     version,
   }: Pick<Order, 'id' | 'number' | 'version'>): AppThunk<Promise<void>> =>
-  async (dispatch, _getState, {toast}) => {
+  async (dispatch, getState, {toast}) => {
+    if (selectWritesTo(getState(), id).length > 0) {
+      return; // A tap came just before, and the button is about to say so.
+    }
     const {data, error} = await dispatch(
       callServer<OrderReply>({
         method: 'POST',

@@ -2,9 +2,8 @@ import {createSelector} from '@reduxjs/toolkit';
 import type {OrderLine, Refusal} from '@wfs/domain';
 import {selectWritesTo} from '../outbox/selectors';
 import type {AppState} from '../state';
-import {findLine} from './lineIndex';
 import type {LineEdit} from './officeEdits';
-import {isReadyWrite, selectShownOrder} from './shownOrder';
+import {isReadyWrite, selectShownLine} from './shownOrder';
 import {selectCanMark} from './taps';
 
 /** All that one row shows. Its fields keep their identity until that row changes. */
@@ -37,8 +36,7 @@ export function selectLineState(
   orderId: string,
   lineId: string,
 ): LineState {
-  const order = selectShownOrder(state, orderId);
-  const line = findLine(order, lineId);
+  const line = selectShownLine(state, orderId, lineId);
   const memo = state.memos[orderId];
   const edit = memo?.edits[lineId];
   return {

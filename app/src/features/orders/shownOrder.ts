@@ -55,3 +55,11 @@ export const selectShownOrder = createSelector(
   (order, writes, user): Order | undefined =>
     order && user && withWaitingWrites(order, writes, user),
 );
+
+export function selectShownLine(
+  state: AppState,
+  orderId: string,
+  lineId: string,
+): OrderLine | undefined {
+  return findLine(selectShownOrder(state, orderId), lineId);
+}

@@ -6,7 +6,7 @@ import {selectWritesTo} from '../outbox/selectors';
 import type {AppState, AppThunk} from '../state';
 import {refusalsCleared} from './memosSlice';
 import {findLine} from './lineIndex';
-import {isReadyWrite, selectShownOrder} from './shownOrder';
+import {isReadyWrite, selectShownLine, selectShownOrder} from './shownOrder';
 
 export function selectCanMark(state: AppState, orderId: string): boolean {
   const order = state.orders.byId[orderId];
@@ -54,8 +54,7 @@ const setReady =
 export const toggleLine =
   (orderId: string, lineId: string): AppThunk =>
   (dispatch, getState) => {
-    const order = selectShownOrder(getState(), orderId);
-    const line = findLine(order, lineId);
+    const line = selectShownLine(getState(), orderId, lineId);
     if (line) {
       dispatch(setReady(orderId, [line], !line.ready));
     }

@@ -58,7 +58,12 @@ export function keepSending(
 
   const task = createTask(scope, async () => {
     const write = selectNextToSend(getState());
-    return write ? sendOne(write) : 'done';
+    if (!write) {
+      return 'done';
+    }
+    // The next one follows without a timer, which Android stops for a pocketed phone.
+    task.run();
+    return sendOne(write);
   });
 
   let {writes} = getState().outbox;
@@ -66,7 +71,8 @@ export function keepSending(
     () => getState().outbox.writes !== writes,
     () => {
       writes = getState().outbox.writes;
-      task.run();
+      // Starting a request takes long enough to delay the tap's paint.
+      scope.after(0, task.run);
     },
   );
   scope.on(mayBeBackOnline, task.runNow);

@@ -7,7 +7,10 @@ const NO_WRITES: Write[] = [];
 /** Every unsent write, oldest first. */
 export const selectQueue = createSelector(
   (state: AppState) => state.outbox.writes,
-  (writes): Write[] => Object.values(writes).sort((a, b) => a.seq - b.seq),
+  (writes): Write[] => {
+    const queue = Object.values(writes).sort((a, b) => a.seq - b.seq);
+    return queue.length > 0 ? queue : NO_WRITES;
+  },
 );
 
 export const selectQueueByRecord = createSelector(
