@@ -16,7 +16,6 @@ export const palette = {
   success: '#0F6E56',
   danger: '#D31010',
   scrim: 'rgba(17, 17, 17, 0.55)',
-  ripple: 'rgba(128, 128, 128, 0.35)',
 } as const;
 
 /** Text on its fill; every pair meets WCAG AA. */

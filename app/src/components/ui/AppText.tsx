@@ -1,5 +1,6 @@
+import {weakMapMemoize} from '@reduxjs/toolkit';
 import {useContext, type ReactElement} from 'react';
-import {Text, type TextProps, type TextStyle} from 'react-native';
+import {StyleSheet, Text, type TextProps, type TextStyle} from 'react-native';
 import {palette, typefaces, typeScale} from '../../constants/theme';
 import {TextScaleLimit} from '../../hooks/useTextScale';
 import {ownTextScale} from '../../platform/textScale';
@@ -30,22 +31,36 @@ export function inputType(
   };
 }
 
+/** Made once for each look. A browser then gets classes, and has no styles to parse. */
+const typeOf = weakMapMemoize(
+  (
+    size: Size,
+    weight: Weight,
+    color: string,
+    centered: boolean,
+    scale: number,
+  ): TextStyle =>
+    StyleSheet.create({
+      type: {
+        color,
+        fontFamily: typefaces[weight],
+        fontSize: typeScale[size] * scale,
+        lineHeight: lineHeightOf(size) * scale,
+        textAlign: centered ? 'center' : undefined,
+      },
+    }).type,
+);
+
 export function AppText({
   size = 'small',
   weight = 'regular',
   color = palette.ink,
-  centered,
+  centered = false,
   style,
   ...rest
 }: Props): ReactElement {
   const limit = useContext(TextScaleLimit);
   const scale = Math.min(ownTextScale, limit);
-  const type: TextStyle = {
-    color,
-    fontFamily: typefaces[weight],
-    fontSize: typeScale[size] * scale,
-    lineHeight: lineHeightOf(size) * scale,
-    textAlign: centered ? 'center' : undefined,
-  };
+  const type = typeOf(size, weight, color, centered, scale);
   return <Text maxFontSizeMultiplier={limit} style={[type, style]} {...rest} />;
 }

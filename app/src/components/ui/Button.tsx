@@ -1,8 +1,8 @@
-import {Button as ElementsButton} from '@rneui/base/dist/Button';
 import type {LucideIcon} from 'lucide-react-native';
 import {useState, type ReactElement} from 'react';
 import {
   ActivityIndicator,
+  Pressable,
   StyleSheet,
   View,
   type StyleProp,
@@ -20,9 +20,6 @@ const LOOKS = {
   danger: tones.red,
   link: {ink: palette.accent, fill: 'transparent'},
 };
-
-/** Elements' own default is 0, which turns every press into a long press. */
-const LONG_PRESS_MS = 500;
 
 interface Props {
   label: string;
@@ -55,27 +52,24 @@ export function Button({
 }: Props): ReactElement {
   const {ink, fill} = disabled ? tones.grey : LOOKS[look];
   const [noteHeight, setNoteHeight] = useState(lineHeightOf('caption'));
-  const face = [
-    styles.face,
-    small && styles.small,
-    stacked && styles.stacked,
-    {backgroundColor: fill},
-    note ? {paddingBottom: noteHeight + 2} : null,
-  ];
   return (
     <View style={style}>
-      <ElementsButton
+      <Pressable
+        role="button"
         aria-label={label}
         aria-busy={busy}
         accessibilityHint={note ?? undefined}
         onPress={() => onPress()}
         onLongPress={onLongPress}
-        delayLongPress={LONG_PRESS_MS}
-        android_ripple={{color: palette.ripple, foreground: true}}
         disabled={disabled || busy}
-        containerStyle={styles.frame}
-        buttonStyle={face}
-        disabledStyle={face}>
+        style={({pressed}) => [
+          styles.face,
+          small && styles.small,
+          stacked && styles.stacked,
+          {backgroundColor: fill},
+          note ? {paddingBottom: noteHeight + 2} : null,
+          pressed && styles.pressed,
+        ]}>
         {busy ? (
           <ActivityIndicator aria-hidden color={ink} />
         ) : (
@@ -89,7 +83,7 @@ export function Button({
           style={styles.label}>
           {label}
         </AppText>
-      </ElementsButton>
+      </Pressable>
       {note ? (
         <View
           aria-hidden
@@ -107,9 +101,11 @@ export function Button({
 }
 
 const styles = StyleSheet.create({
-  frame: {borderRadius: radii.card},
   face: {
     minHeight: touch.main,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
     gap: 8,
     paddingVertical: 2,
     paddingHorizontal: 8,
@@ -122,6 +118,7 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
     paddingHorizontal: 2,
   },
+  pressed: {opacity: 0.5},
   label: {flexShrink: 1},
   note: {
     position: 'absolute',

@@ -32,9 +32,8 @@ export function StatTile({
 }: Props): ReactElement {
   const {ink} = tones[tone];
   const name = `${value} ${label}. ${note}`;
-  const face = ({pressed}: {pressed: boolean}): ReactElement => (
-    <View
-      style={[styles.tile, {borderTopColor: ink}, pressed && styles.pressed]}>
+  const content = (
+    <>
       <IconBox icon={icon} tone={tone} size={36} />
       <AppText
         centered
@@ -50,6 +49,12 @@ export function StatTile({
       <AppText centered size="caption" color={palette.inkMuted}>
         {note}
       </AppText>
+    </>
+  );
+  const face = ({pressed}: {pressed: boolean}): ReactElement => (
+    <View
+      style={[styles.tile, {borderTopColor: ink}, pressed && styles.pressed]}>
+      {content}
     </View>
   );
   return onPress ? (
