@@ -12,6 +12,8 @@ AppRegistry.runApplication(name, {
 
 keepTabOrder();
 quickenTaps();
+// Otherwise a screen that is first to use a weight opens without that text.
+document.fonts.forEach(font => font.load());
 
 // Browsers offer service workers only over HTTPS and on localhost.
 if (!__DEV__ && 'serviceWorker' in navigator) {

@@ -1,9 +1,10 @@
 const STILL_PIXELS = 8;
 const SETTLED_MS = 150;
+const CONTROL = 'button, [role="checkbox"], [role="radio"], [role="tab"]';
 
 /**
- * Ticks a line as the finger lifts, as a phone does. A browser first plays a mouse's
- * events, which doubles the wait. It still judges any touch that moved or met a scroll.
+ * Presses a control as the finger lifts, as a phone does. A browser first plays a mouse's
+ * events, which adds to the wait. It still judges any touch that moved or met a scroll.
  */
 export function quickenTaps(): void {
   let scrolledAt = -Infinity;
@@ -35,17 +36,15 @@ export function quickenTaps(): void {
 
   window.addEventListener('touchend', event => {
     const [end] = event.changedTouches;
-    const row = (event.target as Element).closest<HTMLElement>(
-      '[role="checkbox"]',
-    );
+    const control = (event.target as Element).closest<HTMLElement>(CONTROL);
     const still =
       start &&
       end &&
       Math.hypot(end.clientX - start.clientX, end.clientY - start.clientY) <
         STILL_PIXELS;
-    if (row && still && event.cancelable) {
+    if (control && still && event.cancelable) {
       event.preventDefault();
-      row.click();
+      control.click();
     }
   });
 }
