@@ -50,7 +50,13 @@ body {
   box-shadow: inset 0 0 0 4px #fff !important;
 }
 
-/* React Navigation leaves a covered tab behind the open one, painted and within the Tab key's reach. */
-[style*='z-index: -1'] {
-  visibility: hidden;
+/*
+ * React Navigation leaves a covered tab painted and within the Tab key's reach. It takes
+ * a covered screen's layout away, so that its lists measure every row twice more.
+ */
+#covered,
+[style*='z-index: -1'],
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  content-visibility: hidden;
 }

@@ -1,45 +1,15 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
-import type {LucideIcon} from 'lucide-react-native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import {useState, type ReactElement} from 'react';
-import {Pressable, StyleSheet, View} from 'react-native';
-import {AppText} from '../components/ui/AppText';
+import {useCallback, useState, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {Button} from '../components/ui/Button';
 import {Sheet} from '../components/ui/Sheet';
-import {palette, touch} from '../constants/theme';
+import {palette} from '../constants/theme';
 import {TextScaleLimit} from '../hooks/useTextScale';
+import {BarItem} from './BarItem';
 import {MODULES} from './tabs';
 
 const MOST_TABS = 5;
-
-interface TabProps {
-  label: string;
-  icon: LucideIcon;
-  active: boolean;
-  onPress(): void;
-}
-
-function BarItem({label, icon: Icon, active, onPress}: TabProps): ReactElement {
-  const color = active ? palette.brand : palette.onDark;
-  return (
-    <Pressable
-      role="tab"
-      aria-label={label}
-      aria-selected={active}
-      accessibilityShowsLargeContentViewer
-      accessibilityLargeContentTitle={label}
-      onPress={onPress}
-      style={({pressed}) => [styles.item, pressed && styles.pressed]}>
-      <Icon size={24} color={color} />
-      <AppText
-        size="caption"
-        weight={active ? 'semibold' : 'regular'}
-        color={color}>
-        {label}
-      </AppText>
-    </Pressable>
-  );
-}
 
 export function ModuleBar({
   state,
@@ -55,10 +25,14 @@ export function ModuleBar({
       : permitted;
   const behindMore = permitted.slice(inBar.length);
 
-  function open(name: string): void {
-    setMoreOpen(false);
-    navigation.navigate(name);
-  }
+  const openMore = useCallback(() => setMoreOpen(true), []);
+  const open = useCallback(
+    (name: string) => {
+      setMoreOpen(false);
+      navigation.navigate(name);
+    },
+    [navigation],
+  );
 
   return (
     <>
@@ -70,7 +44,7 @@ export function ModuleBar({
               label={name}
               icon={icon}
               active={name === current}
-              onPress={() => open(name)}
+              onPress={open}
             />
           ))}
           {behindMore.length > 0 && (
@@ -78,7 +52,7 @@ export function ModuleBar({
               label="More"
               icon={Ellipsis}
               active={behindMore.some(({name}) => name === current)}
-              onPress={() => setMoreOpen(true)}
+              onPress={openMore}
             />
           )}
         </TextScaleLimit>
@@ -105,12 +79,4 @@ export function ModuleBar({
 
 const styles = StyleSheet.create({
   bar: {flexDirection: 'row', backgroundColor: palette.tabBar},
-  item: {
-    flex: 1,
-    minHeight: touch.main + 6,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 2,
-  },
-  pressed: {backgroundColor: palette.charcoal},
 });

@@ -12,6 +12,7 @@ import {OrderScreen} from '../screens/Orders/OrderScreen';
 import {PurchaseScreen} from '../screens/Receiving/PurchaseScreen';
 import {useSelect} from '../store/hooks';
 import {linking} from './linking';
+import {restingLayout} from './restingLayout';
 import type {StackRoutes} from './routes';
 import {TabNavigator} from './TabNavigator';
 
@@ -38,6 +39,7 @@ export function RootNavigator(): ReactElement | null {
       <Root.Navigator
         // A link that was opened while signed out is followed after signing in.
         UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+        screenLayout={restingLayout}
         screenOptions={{headerShown: false}}>
         {phase === 'signed_in' ? (
           <>

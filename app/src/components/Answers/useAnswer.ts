@@ -1,6 +1,6 @@
-import {useIsFocused} from '@react-navigation/native';
+import {useFocusEffect} from '@react-navigation/native';
 import {can} from '@wfs/domain';
-import {useEffect, useMemo} from 'react';
+import {useCallback, useMemo} from 'react';
 import {answersApi, type Question} from '../../features/answers/answersApi';
 import type {ApiError} from '../../features/api/http';
 import {
@@ -8,7 +8,7 @@ import {
   type PullToRefresh,
 } from '../../hooks/usePullToRefresh';
 import {useSession} from '../../hooks/useSession';
-import {useSelect} from '../../store/hooks';
+import {useDispatcher, useSelect} from '../../store/hooks';
 
 const REFRESH_MS = 30_000;
 const RETRY_MS = 5_000;
@@ -29,34 +29,52 @@ export interface Answer<Reply> extends PullToRefresh {
 
 /** Gives the last answer at once, and keeps it current while the screen is in view. */
 export function useAnswer<Reply>({request, under}: Question): Answer<Reply> {
+  const dispatch = useDispatcher();
   const {user} = useSession();
-  const inView = useIsFocused();
   const kept = useSelect(state => state.answers[request.path]);
-  const query = answersApi.useAnswerInfiniteQuery(
-    {request, under: under.filter(permission => can(user, permission))},
-    {pollingInterval: inView ? whileInView : 0},
+  const question = useMemo(
+    () => ({request, under: under.filter(permission => can(user, permission))}),
+    [request, under, user],
   );
-  const {currentData, isFetching, refetch} = query;
+  const query = answersApi.useAnswerInfiniteQuery(question, {
+    // Leaves out `isFetching`, so that asking again redraws nothing.
+    selectFromResult: result => {
+      const {currentData, error, isFetching, startedTimeStamp = 0} = result;
+      const updatedAt = currentData ? result.fulfilledTimeStamp : kept?.at;
+      return {
+        fetched: currentData?.pages,
+        error,
+        updatedAt,
+        updating:
+          isFetching && startedTimeStamp - (updatedAt ?? 0) > 2 * REFRESH_MS,
+        canLoadMore: result.hasNextPage && !isFetching,
+      };
+    },
+  });
 
-  useEffect(() => {
-    if (inView) {
-      refetch();
-    }
-  }, [inView, refetch]);
+  useFocusEffect(
+    useCallback(
+      () =>
+        dispatch(
+          answersApi.endpoints.answer.initiate(question, {
+            forceRefetch: true,
+            subscriptionOptions: {pollingInterval: whileInView},
+          }),
+        ).unsubscribe,
+      [dispatch, question],
+    ),
+  );
 
   const pages = useMemo(
-    () => currentData?.pages ?? (kept && [kept.reply]),
-    [currentData, kept],
+    () => query.fetched ?? (kept && [kept.reply]),
+    [query.fetched, kept],
   );
-  const updatedAt = currentData ? query.fulfilledTimeStamp : kept?.at;
   return {
     pages: pages as Reply[] | undefined,
-    updatedAt,
+    updatedAt: query.updatedAt,
     error: query.error as ApiError | undefined,
-    updating:
-      isFetching &&
-      (query.startedTimeStamp ?? 0) - (updatedAt ?? 0) > 2 * REFRESH_MS,
-    loadMore: () => query.hasNextPage && !isFetching && query.fetchNextPage(),
-    ...usePullToRefresh(refetch),
+    updating: query.updating,
+    loadMore: () => query.canLoadMore && query.fetchNextPage(),
+    ...usePullToRefresh(query.refetch),
   };
 }

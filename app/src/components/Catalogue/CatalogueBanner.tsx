@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
-import {useSelectWhileFocused} from '../../hooks/useSelectWhileFocused';
+import {useSelect} from '../../store/hooks';
 import {SyncBanner} from '../Sync/SyncBanner';
 
 /** The banner of a screen that reads the cached catalogue. */
 export function CatalogueBanner(): ReactElement {
   return (
     <SyncBanner
-      updatedAt={useSelectWhileFocused(state => state.catalogue.sync.updatedAt)}
+      updatedAt={useSelect(state => state.catalogue.sync.updatedAt)}
     />
   );
 }

@@ -1,7 +1,7 @@
 import type {Product} from '@wfs/domain';
 import {useCallback, useState, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {gutter} from '../../constants/theme';
+import {gutter, palette} from '../../constants/theme';
 import {PINNED_TEXT_SCALE, TextScaleLimit} from '../../hooks/useTextScale';
 import {useThrottled} from '../../hooks/useThrottled';
 import {Screen} from '../ui/Screen';
@@ -54,12 +54,15 @@ export function ProductFinder({
         <ProductSearchBox typed={typed} onType={search} onScan={scan} />
       </TopBar>
       <CatalogueBanner />
-      {cover?.content}
-      <View style={cover ? styles.covered : styles.list}>
-        <ProductList
-          {...(barcode === undefined ? {q} : {barcode})}
-          onOpen={open}
-        />
+      <View style={styles.list}>
+        {/* Covered and not hidden, because a list with no size draws every row. */}
+        <View id={cover && 'covered'} aria-hidden={!!cover} style={styles.list}>
+          <ProductList
+            {...(barcode === undefined ? {q} : {barcode})}
+            onOpen={open}
+          />
+        </View>
+        {cover && <View style={styles.cover}>{cover.content}</View>}
       </View>
       <TextScaleLimit value={PINNED_TEXT_SCALE}>
         <View style={styles.actions}>
@@ -73,6 +76,6 @@ export function ProductFinder({
 
 const styles = StyleSheet.create({
   list: {flex: 1},
-  covered: {display: 'none'},
+  cover: {...StyleSheet.absoluteFill, backgroundColor: palette.page},
   actions: {gap: 8, paddingHorizontal: gutter, paddingVertical: 8},
 });

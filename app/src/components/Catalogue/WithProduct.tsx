@@ -3,7 +3,7 @@ import {useMemo, type ReactElement} from 'react';
 import {findProduct} from '../../features/catalogue/chunks';
 import {useProductQuery} from '../../features/catalogue/productsApi';
 import type {ApiError} from '../../features/api/http';
-import {useSelectWhileFocused} from '../../hooks/useSelectWhileFocused';
+import {useSelect} from '../../store/hooks';
 import {ProductsUnavailable} from './ProductsUnavailable';
 
 interface Props {
@@ -13,7 +13,7 @@ interface Props {
 
 /** Gets a product from the phone's copy, or from the server until the copy has it. */
 export function WithProduct({id, children}: Props): ReactElement {
-  const chunks = useSelectWhileFocused(state => state.catalogue.chunks);
+  const chunks = useSelect(state => state.catalogue.chunks);
   const cached = useMemo(() => findProduct(chunks, id), [chunks, id]);
   const query = useProductQuery(id, {skip: cached !== undefined});
   const product = cached ?? query.currentData;

@@ -7,7 +7,7 @@ import {
   withBarcode,
   type ProductFilter,
 } from '../../features/catalogue/search';
-import {useSelectWhileFocused} from '../../hooks/useSelectWhileFocused';
+import {useSelect} from '../../store/hooks';
 
 export interface ProductMatches {
   products: Product[];
@@ -20,8 +20,8 @@ export interface ProductMatches {
 /** Searches the phone's copy. The server answers only until that copy is whole. */
 export function useProductList(filter: ProductFilter): ProductMatches {
   const {q, barcode} = filter;
-  const chunks = useSelectWhileFocused(state => state.catalogue.chunks);
-  const whole = useSelectWhileFocused(
+  const chunks = useSelect(state => state.catalogue.chunks);
+  const whole = useSelect(
     state => state.catalogue.sync.updatedAt !== undefined,
   );
   const query = useProductsQuery(filter, {skip: whole});

@@ -6,13 +6,13 @@ import {
   type StockItem,
 } from '../../features/counts/stockItems';
 import {selectQueueByRecord} from '../../features/outbox/selectors';
-import {useSelectWhileFocused} from '../../hooks/useSelectWhileFocused';
+import {useSelect} from '../../store/hooks';
 
 export function useStockItems(
   product: Product,
   scannedId?: string,
 ): StockItem[] {
-  const writes = useSelectWhileFocused(selectQueueByRecord);
+  const writes = useSelect(selectQueueByRecord);
   return useMemo(
     () => scannedFirst(stockItemsOf(product, writes), scannedId),
     [product, writes, scannedId],

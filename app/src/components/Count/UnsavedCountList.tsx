@@ -6,7 +6,7 @@ import {
   selectUnsavedCounts,
   type UnsavedCount,
 } from '../../features/counts/unsaved';
-import {useSelectWhileFocused} from '../../hooks/useSelectWhileFocused';
+import {useSelect} from '../../store/hooks';
 import {List} from '../ui/List';
 import {DraftCard} from './DraftCard';
 import {RefusedCountCard} from './RefusedCountCard';
@@ -20,7 +20,7 @@ const keyOf = (count: UnsavedCount): string =>
 /** Closes its screen once nothing is left to decide. */
 export function UnsavedCountList(): ReactElement {
   const {goBack} = useNavigation();
-  const counts = useSelectWhileFocused(selectUnsavedCounts);
+  const counts = useSelect(selectUnsavedCounts);
   const lastSettledAt = useRef(-Infinity);
 
   const done = counts.length === 0;

@@ -7,7 +7,7 @@ import {
   selectUnsentResult,
 } from '../../features/delivery/selectors';
 import {selectShownOrder} from '../../features/orders/shownOrder';
-import {useSelectWhileFocused} from '../../hooks/useSelectWhileFocused';
+import {useSelect} from '../../store/hooks';
 import {countOf} from '../../utils/numbers';
 import {OrderStatusPill} from '../Orders/OrderStatusPill';
 import {AppText} from '../ui/AppText';
@@ -16,11 +16,9 @@ import {StripedCard} from '../ui/StripedCard';
 
 export const DeliveryCard = memo(({id}: {id: string}): ReactElement | null => {
   const {navigate} = useNavigation();
-  const order = useSelectWhileFocused(state => selectShownOrder(state, id));
-  const unsent = useSelectWhileFocused(state => selectUnsentResult(state, id));
-  const unmarked = useSelectWhileFocused(
-    state => selectUnmarked(state, id).length,
-  );
+  const order = useSelect(state => selectShownOrder(state, id));
+  const unsent = useSelect(state => selectUnsentResult(state, id));
+  const unmarked = useSelect(state => selectUnmarked(state, id).length);
   if (!order) {
     return null;
   }

@@ -5,8 +5,8 @@ import type {ApiError} from '../../features/api/http';
 import {onTheRoad} from '../../features/delivery/selectors';
 import {useOrderPagesInfiniteQuery} from '../../features/orders/ordersApi';
 import {usePullToRefresh} from '../../hooks/usePullToRefresh';
-import {useSelectWhileFocused} from '../../hooks/useSelectWhileFocused';
 import {useSession} from '../../hooks/useSession';
+import {useSelect} from '../../store/hooks';
 import {List} from '../ui/List';
 import {DeliveryCard} from './DeliveryCard';
 import {NoDeliveries} from './NoDeliveries';
@@ -14,7 +14,7 @@ import {RefusedResults} from './RefusedResults';
 
 export function DeliveryList(): ReactElement {
   const {user} = useSession();
-  const byId = useSelectWhileFocused(state => state.orders.byId);
+  const byId = useSelect(state => state.orders.byId);
   const orders = useMemo(() => onTheRoad(byId, user.id), [byId, user.id]);
   // The cache has the orders. This call times a refresh, and says why when the server fails.
   const {error, refetch} = useOrderPagesInfiniteQuery({

@@ -1,8 +1,7 @@
 import type {ReactElement} from 'react';
 import {tones} from '../../constants/theme';
 import {refusedResultDropped} from '../../features/delivery/deliveriesSlice';
-import {useSelectWhileFocused} from '../../hooks/useSelectWhileFocused';
-import {useDispatcher} from '../../store/hooks';
+import {useDispatcher, useSelect} from '../../store/hooks';
 import {AppText} from '../ui/AppText';
 import {Button} from '../ui/Button';
 import {StripedCard} from '../ui/StripedCard';
@@ -10,7 +9,7 @@ import {StripedCard} from '../ui/StripedCard';
 /** A refusal often comes while driving, when nobody reads a toast. */
 export function RefusedResults(): ReactElement[] {
   const dispatch = useDispatcher();
-  const refused = useSelectWhileFocused(state => state.deliveries.refused);
+  const refused = useSelect(state => state.deliveries.refused);
   return Object.values(refused).map(
     ({order_id, order_number, customer_name, message}) => (
       <StripedCard key={order_id} tone="red">

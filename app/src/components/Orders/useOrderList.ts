@@ -12,8 +12,8 @@ import {
   usePullToRefresh,
   type PullToRefresh,
 } from '../../hooks/usePullToRefresh';
-import {useSelectWhileFocused} from '../../hooks/useSelectWhileFocused';
 import {useSession} from '../../hooks/useSession';
+import {useSelect} from '../../store/hooks';
 
 interface OrderList extends PullToRefresh {
   orders: OrderSummary[];
@@ -25,9 +25,9 @@ interface OrderList extends PullToRefresh {
 
 export function useOrderList({q, status}: OrderFilter): OrderList {
   const {user} = useSession();
-  const byId = useSelectWhileFocused(state => state.orders.byId);
-  const reachable = useSelectWhileFocused(state => state.connection.reachable);
-  const writes = useSelectWhileFocused(selectQueueByRecord);
+  const byId = useSelect(state => state.orders.byId);
+  const reachable = useSelect(state => state.connection.reachable);
+  const writes = useSelect(selectQueueByRecord);
   const query = useOrderPagesInfiniteQuery({q, status});
   const pages = query.currentData?.pages;
   const morePages = query.hasNextPage && reachable;

@@ -2,16 +2,15 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import {useState, type ReactElement} from 'react';
 import {signOut} from '../../features/auth/signOut';
 import {selectUnsentCount} from '../../features/outbox/selectors';
-import {useSelectWhileFocused} from '../../hooks/useSelectWhileFocused';
-import {useDispatcher} from '../../store/hooks';
+import {useDispatcher, useSelect} from '../../store/hooks';
 import {countOf} from '../../utils/numbers';
 import {Button} from '../ui/Button';
 import {Sheet} from '../ui/Sheet';
 
 export function SignOutButton(): ReactElement {
   const dispatch = useDispatcher();
-  const unsent = useSelectWhileFocused(selectUnsentCount);
-  const saved = useSelectWhileFocused(state => state.outbox.saved);
+  const unsent = useSelect(selectUnsentCount);
+  const saved = useSelect(state => state.outbox.saved);
   const [asking, setAsking] = useState(false);
   const fate = saved
     ? 'Your work stays on this phone until you sign in here again.'

@@ -7,7 +7,7 @@ import {
   selectSetAside,
   selectUnsentCount,
 } from '../../features/outbox/selectors';
-import {useSelectWhileFocused} from '../../hooks/useSelectWhileFocused';
+import {useSelect} from '../../store/hooks';
 import {countOf} from '../../utils/numbers';
 import {SetAsideWrites} from '../Sync/SetAsideWrites';
 import {Card} from '../ui/Card';
@@ -15,9 +15,9 @@ import {Fact} from '../ui/Fact';
 import {Problem} from '../ui/Problem';
 
 export function UnsentWorkCard(): ReactElement {
-  const unsent = useSelectWhileFocused(selectUnsentCount);
-  const setAside = useSelectWhileFocused(selectSetAside);
-  const readWhole = useSelectWhileFocused(state => state.outbox.readWhole);
+  const unsent = useSelect(selectUnsentCount);
+  const setAside = useSelect(selectSetAside);
+  const readWhole = useSelect(state => state.outbox.readWhole);
 
   return (
     <Card title="Your work" icon={CloudUpload}>

@@ -8,7 +8,7 @@ import {
   useTextRoom,
   useTextScale,
 } from '../../hooks/useTextScale';
-import {useSelectWhileFocused} from '../../hooks/useSelectWhileFocused';
+import {useSelect} from '../../store/hooks';
 import {AppText, lineHeightOf} from '../ui/AppText';
 import {syncSummary} from './syncSummary';
 
@@ -20,7 +20,7 @@ interface Props {
 }
 
 function Strip({updatedAt}: Props): ReactElement {
-  const {tone, text} = useSelectWhileFocused(
+  const {tone, text} = useSelect(
     state => syncSummary(state, updatedAt),
     shallowEqual,
   );
