@@ -1,22 +1,18 @@
 // A day is written YYYY-MM-DD, so days compare as text.
+import {oncePer} from './oncePer';
 
 const HOUR_MS = 3_600_000;
 const DAY_MS = 24 * HOUR_MS;
 
-const dayFormats = new Map<string, Intl.DateTimeFormat>();
-
-function dayFormat(timeZone: string): Intl.DateTimeFormat {
-  const format =
-    dayFormats.get(timeZone) ??
+const dayFormat = oncePer(
+  timeZone =>
     new Intl.DateTimeFormat('en-US', {
       timeZone,
       year: 'numeric',
       month: '2-digit',
       day: '2-digit',
-    });
-  dayFormats.set(timeZone, format);
-  return format;
-}
+    }),
+);
 
 /** The day that calendars in the zone show at that moment. */
 export function localDay(at: Date, timeZone: string): string {

@@ -5,6 +5,7 @@ export * from './limits';
 export * from './live';
 export * from './money';
 export * from './notifications';
+export * from './oncePer';
 export * from './orders/readiness';
 export * from './orders/refusals';
 export * from './orders/status';

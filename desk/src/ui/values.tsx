@@ -1,7 +1,9 @@
 import {styled} from '@mui/material';
 import {
   dayText,
+  formatMoney,
   localDay,
+  oncePer,
   variantLabel,
   type NamedStockItem,
 } from '@wfs/domain';
@@ -17,31 +19,12 @@ export const Remark = styled('div')(({theme}) => ({
 
 export const countText = new Intl.NumberFormat('en-GB').format;
 
-/** Making a format costs far more than using it, and a long order needs thousands of uses. */
-function oncePer<Format>(
-  make: (key: string) => Format,
-): (key: string) => Format {
-  const made: Record<string, Format> = {};
-  return key => (made[key] ??= make(key));
-}
-
-const moneyFormat = oncePer(
-  currency =>
-    new Intl.NumberFormat('en-GB', {
-      style: 'currency',
-      currency,
-      minimumFractionDigits: 2,
-      maximumFractionDigits: 4,
-    }),
-);
 const clockFormat = oncePer(
   timeZone => new Intl.DateTimeFormat('en-GB', {timeZone, timeStyle: 'short'}),
 );
 
 export function Money({amount}: {amount: string}): string {
-  return moneyFormat(useProfile().company.currency).format(
-    amount as `${number}`,
-  );
+  return formatMoney(amount, useProfile().company.currency);
 }
 
 /** Days and times are the company's, wherever the browser is. */

@@ -1,8 +1,8 @@
+import {formatMoney} from '@wfs/domain';
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {palette, type Tone} from '../../constants/theme';
 import {useSession} from '../../hooks/useSession';
-import {formatMoney} from '../../utils/numbers';
 import {AppText} from '../ui/AppText';
 import {Pill} from '../ui/Pill';
 import {Spread} from '../ui/Spread';

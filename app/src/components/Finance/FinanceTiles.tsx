@@ -1,11 +1,11 @@
-import type {Finance} from '@wfs/domain';
+import {formatMoney, type Finance} from '@wfs/domain';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Percent from 'lucide-react-native/icons/percent';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Warehouse from 'lucide-react-native/icons/warehouse';
 import {memo, type ReactElement} from 'react';
 import {useSession} from '../../hooks/useSession';
-import {countOf, formatMoney} from '../../utils/numbers';
+import {countOf} from '../../utils/numbers';
 import {StatGrid, StatTile} from '../ui/StatTile';
 
 export const FinanceTiles = memo(

@@ -1,11 +1,11 @@
-import type {TopProduct} from '@wfs/domain';
+import {formatMoney, type TopProduct} from '@wfs/domain';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import Trophy from 'lucide-react-native/icons/trophy';
 import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {gutter, palette} from '../../constants/theme';
 import {useSession} from '../../hooks/useSession';
-import {formatCount, formatMoney} from '../../utils/numbers';
+import {formatCount} from '../../utils/numbers';
 import {AppText} from '../ui/AppText';
 import {Card} from '../ui/Card';
 import {Fact} from '../ui/Fact';

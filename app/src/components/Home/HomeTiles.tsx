@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
-import type {Dashboard} from '@wfs/domain';
+import {formatMoney, type Dashboard} from '@wfs/domain';
 import {memo, type ReactElement} from 'react';
 import {tilesFor} from '../../features/dashboard/questions';
 import {useSession} from '../../hooks/useSession';
-import {formatCount, formatMoney} from '../../utils/numbers';
+import {formatCount} from '../../utils/numbers';
 import {StatGrid, StatTile} from '../ui/StatTile';
 import {TILES} from './tiles';
 

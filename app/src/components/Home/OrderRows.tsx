@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {
+  formatMoney,
   isInWarehouse,
   ORDER_STATUS_LABELS,
   ORDER_STATUS_TONES,
@@ -11,7 +12,7 @@ import {selectCan} from '../../features/auth/profile';
 import {useSession} from '../../hooks/useSession';
 import {useSelect} from '../../store/hooks';
 import {formatRecent} from '../../utils/dates';
-import {countOf, formatMoney} from '../../utils/numbers';
+import {countOf} from '../../utils/numbers';
 import {RecordCard} from '../Answers/RecordCard';
 import {AppText} from '../ui/AppText';
 

@@ -1,4 +1,4 @@
-import type {Product} from '@wfs/domain';
+import {formatMoney, type Product} from '@wfs/domain';
 import Barcode from 'lucide-react-native/icons/barcode';
 import Coins from 'lucide-react-native/icons/coins';
 import Hash from 'lucide-react-native/icons/hash';
@@ -8,7 +8,7 @@ import {StyleSheet, View} from 'react-native';
 import {palette} from '../../constants/theme';
 import {totalStock} from '../../features/counts/stockItems';
 import {useCan, useSession} from '../../hooks/useSession';
-import {formatCount, formatMoney} from '../../utils/numbers';
+import {formatCount} from '../../utils/numbers';
 import {Figure, Figures} from '../Catalogue/Figure';
 import {stockLook} from '../Catalogue/stockLook';
 import {useStockItems} from '../Catalogue/useStockItems';

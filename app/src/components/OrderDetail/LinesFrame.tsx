@@ -1,3 +1,4 @@
+import {formatMoney} from '@wfs/domain';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type {ReactElement} from 'react';
@@ -6,7 +7,7 @@ import {palette, radii} from '../../constants/theme';
 import {selectOrderedLines} from '../../features/orders/rowOrder';
 import {useSession} from '../../hooks/useSession';
 import {useSelect} from '../../store/hooks';
-import {countOf, formatMoney} from '../../utils/numbers';
+import {countOf} from '../../utils/numbers';
 import {AppText} from '../ui/AppText';
 import {Card} from '../ui/Card';
 import {Fact} from '../ui/Fact';

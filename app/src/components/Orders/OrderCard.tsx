@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {
+  formatMoney,
   isInWarehouse,
   ORDER_STATUS_TONES,
   type OrderSummary,
@@ -8,7 +9,7 @@ import {memo, type ReactElement} from 'react';
 import {palette} from '../../constants/theme';
 import {useSession} from '../../hooks/useSession';
 import {formatRecent} from '../../utils/dates';
-import {countOf, formatMoney} from '../../utils/numbers';
+import {countOf} from '../../utils/numbers';
 import {AppText} from '../ui/AppText';
 import {Spread} from '../ui/Spread';
 import {StripedCard} from '../ui/StripedCard';
