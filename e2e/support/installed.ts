@@ -1,10 +1,10 @@
-import {execFile, spawn} from 'node:child_process';
-import {once} from 'node:events';
+import {execFile} from 'node:child_process';
 import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {promisify} from 'node:util';
 import {onTestFinished} from 'vitest';
+import {startProcess} from '../../scripts/lib/processes';
 import {fromRoot} from '../../scripts/lib/tools';
 
 const run = promisify(execFile);
@@ -44,24 +44,9 @@ export async function installPackage() {
 
     /** Runs `demo` or `serve` until the test ends, and gives its address. */
     start(subcommand) {
-      const child = spawn(command, [subcommand], {
-        ...options(),
-        stdio: ['ignore', 'pipe', 'inherit'],
-      });
-      const ended = once(child, 'close');
-      onTestFinished(async () => {
-        child.kill();
-        await ended;
-      });
-      return new Promise((resolve, reject) => {
-        child.stdout.on('data', text => {
-          const [url] = /http:\S+?(?=\/app\/)/.exec(text) ?? [];
-          if (url) {
-            resolve(url);
-          }
-        });
-        ended.then(() => reject(new Error(`${subcommand} ended early`)));
-      });
+      const server = startProcess(command, [subcommand], options());
+      onTestFinished(() => server.stop());
+      return server.address();
     },
 
     remove: () => rm(folder, {recursive: true}),

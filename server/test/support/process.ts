@@ -1,13 +1,15 @@
-import {spawn, type ChildProcess} from 'node:child_process';
-import {once} from 'node:events';
 import {mkdtempSync, rmSync} from 'node:fs';
 import {join} from 'node:path';
 import {buildSync} from 'esbuild';
 import manifest from '../../../package.json';
+import {
+  startProcess,
+  type StartedProcess,
+} from '../../../scripts/lib/processes';
 import {fromRoot} from '../../../scripts/lib/tools';
 import {PASSWORD} from './company';
 
-const running = new Set<ChildProcess>();
+const running = new Set<StartedProcess>();
 
 export const INIT = [
   ...['init', '--code', 'ACME', '--name', 'Acme', '--owner', 'owner'],
@@ -32,7 +34,9 @@ function bundleCommands() {
 
 function spawnCommand(args: string[], env: Record<string, string>) {
   const bundle = bundleCommands();
-  const child = spawn(process.execPath, [join(bundle, 'cli.mjs'), ...args], {
+  const cli = join(bundle, 'cli.mjs');
+  const started = startProcess(process.execPath, [cli, ...args], {
+    stderr: 'pipe',
     env: {
       ...process.env,
       HOST: '127.0.0.1',
@@ -43,16 +47,16 @@ function spawnCommand(args: string[], env: Record<string, string>) {
       ...env,
     },
   });
-  running.add(child);
+  running.add(started);
   const output = {stdout: '', stderr: ''};
-  child.stdout.on('data', data => (output.stdout += data));
-  child.stderr.on('data', data => (output.stderr += data));
-  const ended = once(child, 'close').then(([code]) => {
-    running.delete(child);
+  started.child.stdout.on('data', data => (output.stdout += data));
+  started.child.stderr.on('data', data => (output.stderr += data));
+  const ended = started.ended.then(code => {
+    running.delete(started);
     rmSync(bundle, {recursive: true});
     return {code, ...output};
   });
-  return {child, output, ended};
+  return {started, output, ended};
 }
 
 /** Runs a command in a process of its own, and gives `{code, stdout, stderr}`. */
@@ -65,31 +69,18 @@ export async function spawnServer(
   env: Record<string, string>,
   command = 'serve',
 ) {
-  const {child, output, ended} = spawnCommand([command], env);
-  const url = await new Promise<string>((resolve, reject) => {
-    child.stdout.on('data', () => {
-      const [, address] =
-        /(http:\/\/[\w.]+:\d+)\/app\//.exec(output.stdout) ?? [];
-      if (address) {
-        resolve(address);
-      }
-    });
-    ended.then(({stderr}) => reject(new Error(`The server ended: ${stderr}`)));
-  });
+  const {started, output, ended} = spawnCommand([command], env);
   return {
-    url,
-    pid: child.pid,
+    url: await started.address().catch(({message}) => {
+      throw new Error(`${message}: ${output.stderr}`);
+    }),
+    pid: started.child.pid,
     output,
-    stop(signal: NodeJS.Signals = 'SIGTERM') {
-      child.kill(signal);
-      return ended;
-    },
+    stop: (signal?: NodeJS.Signals) => started.stop(signal).then(() => ended),
   };
 }
 
 /** Ends the processes that this test file started and a failed test left behind. */
 export async function endProcesses() {
-  await Promise.all(
-    [...running].map(child => child.kill('SIGKILL') && once(child, 'close')),
-  );
+  await Promise.all([...running].map(started => started.stop('SIGKILL')));
 }
