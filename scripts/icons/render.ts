@@ -1,14 +1,8 @@
-// Redraws every icon file from drawing.ts, in the browser at CHROMIUM_PATH.
+// Redraws every icon file from drawing.ts, in Chromium.
 import {writeFile} from 'node:fs/promises';
-import {chromium} from 'playwright-core';
+import {launchChromium} from '../lib/chromium';
 import {fromRoot} from '../lib/tools';
 import {androidForeground, iconSvg, type Shape} from './drawing';
-
-const executablePath = process.env.CHROMIUM_PATH;
-if (!executablePath) {
-  console.error('Set CHROMIUM_PATH to Chromium or Chrome');
-  process.exit(1);
-}
 
 const android = 'app/android/app/src/main/res';
 const ios = 'app/ios/WarehouseFieldSales/Images.xcassets';
@@ -20,7 +14,7 @@ const launcherSizes = {
   xxxhdpi: 192,
 };
 
-const browser = await chromium.launch({executablePath});
+const browser = await launchChromium();
 const page = await browser.newPage();
 
 async function render(file: string, shape: Shape, size: number): Promise<void> {
