@@ -1,9 +1,9 @@
 import {execFileSync, spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {chownSync, existsSync, mkdtempSync, readdirSync, rmSync} from 'node:fs';
-import {createServer, type AddressInfo} from 'node:net';
 import {tmpdir} from 'node:os';
 import {delimiter, join} from 'node:path';
+import {freePort} from './ports';
 
 export interface ThrowawayPostgres {
   /** Connects as a superuser. It stays the same across restarts. */
@@ -42,14 +42,6 @@ function accountInPlaceOfRoot(): {uid: number; gid: number} | undefined {
   const id = (flag: string): number =>
     Number(execFileSync('id', [flag, 'postgres'], {encoding: 'utf8'}));
   return process.getuid?.() === 0 ? {uid: id('-u'), gid: id('-g')} : undefined;
-}
-
-async function freePort(): Promise<number> {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const {port} = probe.address() as AddressInfo;
-  await once(probe.close(), 'close');
-  return port;
 }
 
 /** Starts an empty cluster in a temporary folder, on a free loopback port. */
