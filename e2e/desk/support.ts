@@ -14,7 +14,7 @@ export const field = (page, label) =>
 
 export const link = (page, name) => page.getByRole('link', {name, exact: true});
 
-export const heading = (page, name) =>
+const heading = (page, name) =>
   page.getByRole('heading', {name, exact: true, level: 1});
 
 /** The table row that holds this text. */

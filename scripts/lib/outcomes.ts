@@ -7,7 +7,7 @@ export interface Outcome {
 }
 
 /** The JSON report that Jest and Vitest both write. */
-export interface TestReport {
+interface TestReport {
   testResults: {
     name: string;
     status: string;

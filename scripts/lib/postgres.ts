@@ -5,7 +5,7 @@ import {tmpdir} from 'node:os';
 import {delimiter, join} from 'node:path';
 import {freePort} from './ports';
 
-export interface ThrowawayPostgres {
+interface ThrowawayPostgres {
   /** Connects as a superuser. It stays the same across restarts. */
   url: string;
   /** Drops every connection and keeps the data. */

@@ -1,4 +1,4 @@
-type Fields = Record<string, unknown>;
+export type Fields = Record<string, unknown>;
 type Child = Fields & {id: string};
 
 /** The lists that an update replaces whole. */

@@ -1,9 +1,7 @@
 import type {Page} from '@wfs/domain';
 import {callServer} from '../session/session';
-import {editsOnly, fieldInForm} from './edits';
+import {editsOnly, fieldInForm, type Fields} from './edits';
 import {replyOf, RequestError} from './http';
-
-type Fields = Record<string, unknown>;
 
 function pathOf(collection: string, id: string): string {
   return `/office/${collection}/${encodeURIComponent(id)}`;

@@ -9,8 +9,7 @@ import {useController} from 'react-hook-form';
 import {Remark} from '../ui/values';
 import {useAsMoney, useTypedText, type Reading} from './useTypedText';
 
-export type FieldProps = TextFieldProps &
-  Reading & {name: string; label: string};
+type FieldProps = TextFieldProps & Reading & {name: string; label: string};
 
 export function Field({
   name,

@@ -8,7 +8,7 @@ import {
   type OrderStatus,
 } from './status';
 
-export interface DeliveryWrite {
+interface DeliveryWrite {
   finished_at: string;
   lines: readonly DeliveryLine[];
 }

@@ -68,12 +68,23 @@ export const PageQuery = Type.Object({
   ),
 });
 
+export const SearchQuery = Type.Object({
+  ...PageQuery.properties,
+  q: Type.Optional(Text(LIMITS.name)),
+});
+
 export const Page = <Item extends TSchema>(item: Item) =>
   Type.Object({items: Type.Array(item), next: Nullable(Type.String())});
 export interface Page<Item> {
   items: Item[];
   next: string | null;
 }
+
+/** How each page of a change feed ends. */
+export const FeedEnd = Type.Object({
+  next: Type.String(),
+  more: Type.Boolean({description: 'Another page is waiting behind `next`.'}),
+});
 
 export const ErrorReply = Type.Object({
   code: Type.String(),

@@ -1,12 +1,11 @@
 import {Type, type Static} from 'typebox';
-import {LIMITS} from '../limits';
 import {
+  FeedEnd,
   Id,
   IdList,
   Nullable,
   OneOf,
-  PageQuery,
-  Text,
+  SearchQuery,
   Timestamp,
 } from './common';
 
@@ -27,13 +26,12 @@ export type OfficeCollection = Static<typeof OfficeCollection>;
 
 /** What every office list takes. A collection may add filters, such as `status`. */
 export const OfficeQuery = Type.Object({
-  ...PageQuery.properties,
-  q: Type.Optional(Text(LIMITS.name)),
+  ...SearchQuery.properties,
   ids: Type.Optional(IdList),
 });
 export type OfficeQuery = Static<typeof OfficeQuery>;
 
-export const OfficeChange = Type.Object({
+const OfficeChange = Type.Object({
   collection: OfficeCollection,
   id: Id,
   action: Type.String({
@@ -43,11 +41,9 @@ export const OfficeChange = Type.Object({
   user_id: Nullable(Id),
   at: Timestamp,
 });
-export type OfficeChange = Static<typeof OfficeChange>;
 
 export const OfficeChanges = Type.Object({
   items: Type.Array(OfficeChange),
-  next: Type.String(),
-  more: Type.Boolean({description: 'Another page is waiting behind `next`.'}),
+  ...FeedEnd.properties,
 });
 export type OfficeChanges = Static<typeof OfficeChanges>;

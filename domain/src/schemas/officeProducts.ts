@@ -43,6 +43,13 @@ export const OfficeProductInput = Type.Partial(
 );
 export type OfficeProductInput = Static<typeof OfficeProductInput>;
 
+export const OfficeVariant = Type.Object({
+  id: Id,
+  attributes: Attributes,
+  barcode: Nullable(Type.String()),
+  stock: Type.Integer(),
+});
+
 export const OfficeProduct = Type.Object({
   id: Id,
   name: Type.String(),
@@ -53,13 +60,6 @@ export const OfficeProduct = Type.Object({
   min_stock: Type.Integer(),
   has_variants: Type.Boolean(),
   stock: Type.Integer({description: 'With variants, the sum of theirs.'}),
-  variants: Type.Array(
-    Type.Object({
-      id: Id,
-      attributes: Attributes,
-      barcode: Nullable(Type.String()),
-      stock: Type.Integer(),
-    }),
-  ),
+  variants: Type.Array(OfficeVariant),
 });
 export type OfficeProduct = Static<typeof OfficeProduct>;

@@ -4,12 +4,12 @@ import {DELIVERY_RESULTS, ORDER_STATUSES} from '../orders/status';
 import {
   Counter,
   ErrorReply,
+  FeedEnd,
   Id,
   Money,
   Nullable,
   OneOf,
-  PageQuery,
-  Text,
+  SearchQuery,
   Timestamp,
 } from './common';
 
@@ -85,8 +85,7 @@ export const Order = Type.Object({
 export type Order = Static<typeof Order>;
 
 export const OrdersQuery = Type.Object({
-  ...PageQuery.properties,
-  q: Type.Optional(Text(LIMITS.name)),
+  ...SearchQuery.properties,
   status: Type.Optional(OneOf(ORDER_STATUSES)),
 });
 export type OrdersQuery = Static<typeof OrdersQuery>;
@@ -94,8 +93,7 @@ export type OrdersQuery = Static<typeof OrdersQuery>;
 export const OrderChanges = Type.Object({
   items: Type.Array(Order),
   removed: Type.Array(Id),
-  next: Type.String(),
-  more: Type.Boolean({description: 'Another page is waiting behind `next`.'}),
+  ...FeedEnd.properties,
 });
 export type OrderChanges = Static<typeof OrderChanges>;
 

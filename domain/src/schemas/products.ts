@@ -1,7 +1,7 @@
 import {Type, type Static} from 'typebox';
 import {LIMITS} from '../limits';
-import {Id, Nullable, PageQuery, Text} from './common';
-import {OfficeProduct} from './officeProducts';
+import {FeedEnd, Id, Nullable, PageQuery, SearchQuery, Text} from './common';
+import {OfficeProduct, OfficeVariant} from './officeProducts';
 import {Attributes} from './orders';
 
 const Picked = Type.Optional(
@@ -12,10 +12,7 @@ const Picked = Type.Optional(
 );
 
 export const Variant = Type.Object({
-  id: Id,
-  attributes: Attributes,
-  barcode: Nullable(Type.String()),
-  stock: Type.Integer(),
+  ...OfficeVariant.properties,
   picked: Picked,
 });
 export type Variant = Static<typeof Variant>;
@@ -32,8 +29,7 @@ export type Product = Static<typeof Product>;
 
 /** `GET /products`. An unknown barcode gives an empty page. */
 export const ProductsQuery = Type.Object({
-  ...PageQuery.properties,
-  q: Type.Optional(Text(LIMITS.name)),
+  ...SearchQuery.properties,
   barcode: Type.Optional(Text(LIMITS.text)),
 });
 export type ProductsQuery = Static<typeof ProductsQuery>;
@@ -50,8 +46,7 @@ export const ProductChangesQuery = Type.Object({
 export const ProductChanges = Type.Object({
   items: Type.Array(Product),
   removed: Type.Array(Id),
-  next: Type.String(),
-  more: Type.Boolean({description: 'Another page is waiting behind `next`.'}),
+  ...FeedEnd.properties,
 });
 export type ProductChanges = Static<typeof ProductChanges>;
 

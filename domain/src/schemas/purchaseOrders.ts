@@ -9,8 +9,7 @@ import {
   Name,
   Nullable,
   OneOf,
-  PageQuery,
-  Text,
+  SearchQuery,
   Timestamp,
 } from './common';
 import {NamedStockItem} from './products';
@@ -39,8 +38,7 @@ export type PurchaseOrder = Static<typeof PurchaseOrder>;
 
 /** `GET /purchase-orders`: the earliest first for `awaited`, otherwise the latest. */
 export const PurchaseOrdersQuery = Type.Object({
-  ...PageQuery.properties,
-  q: Type.Optional(Text(LIMITS.name)),
+  ...SearchQuery.properties,
   status: Type.Optional(OneOf(PURCHASE_STATUSES)),
 });
 export type PurchaseOrdersQuery = Static<typeof PurchaseOrdersQuery>;
@@ -72,13 +70,12 @@ export const ReceiveConflict = Type.Object({
 export type ReceiveConflict = Static<typeof ReceiveConflict>;
 
 /** A new line needs `product_id` and `ordered`. */
-export const PurchaseLineInput = Type.Object({
+const PurchaseLineInput = Type.Object({
   id: Id,
   product_id: Type.Optional(Id),
   variant_id: Type.Optional(Nullable(Id)),
   ordered: Type.Optional(Type.Integer({minimum: 1, maximum: LIMITS.quantity})),
 });
-export type PurchaseLineInput = Static<typeof PurchaseLineInput>;
 
 /** `PUT /office/purchase-orders/{id}`. A new one needs `supplier`, `expected_date` and `lines`. */
 export const PurchaseOrderInput = Type.Partial(

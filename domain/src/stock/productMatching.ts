@@ -48,18 +48,6 @@ export function matchBarcode<Product extends Findable>(
   return bearsCode(product) ? product : null;
 }
 
-// Folding a large catalogue again on every keystroke would stall a phone.
-const searchTexts = new WeakMap<Findable, string>();
-
-function cachedSearchText(product: Findable): string {
-  let text = searchTexts.get(product);
-  if (text === undefined) {
-    text = productSearchText(product);
-    searchTexts.set(product, text);
-  }
-  return text;
-}
-
 /** `GET /products?barcode=` over a cached catalogue. */
 export function findByBarcode<Product extends Findable>(
   products: readonly Product[],
@@ -77,13 +65,13 @@ export function productSearchTerm(typed: string): string {
   return typed.replace(/\s/g, '') === `0${code}` ? code : typed;
 }
 
-/** `GET /products?q=` over a cached catalogue, keeping its order. */
+/** What `GET /products?q=` finds among these, in their order. */
 export function searchProducts<Product extends Findable>(
   products: readonly Product[],
   typed: string,
 ): Matched<Product>[] {
   const words = searchWords(productSearchTerm(typed));
   return products
-    .filter(product => matchesWords(cachedSearchText(product), words))
+    .filter(product => matchesWords(productSearchText(product), words))
     .map(product => matchBarcode(product, typed) ?? product);
 }
