@@ -1,7 +1,8 @@
 import {readFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {afterAll, beforeAll, describe, expect, test} from 'vitest';
-import {version} from '../package.json';
+import {dependencies, name, version} from '../package.json';
+import {fromRoot} from '../scripts/lib/tools';
 import * as desk from './desk/support';
 import {button, inBrowser, lineRow, see} from './support';
 import {installPackage} from './support/installed';
@@ -14,15 +15,36 @@ beforeAll(async () => {
 }, INSTALL_TIMEOUT_MS);
 afterAll(() => installed.remove());
 
+/** Each library in a folder's lock file, as name@version. */
+function librariesIn(folder) {
+  const {packages} = JSON.parse(
+    readFileSync(join(folder, 'package-lock.json'), 'utf8'),
+  );
+  return Object.entries(packages)
+    .filter(([path]) => path !== '' && path !== `node_modules/${name}`)
+    .map(
+      ([path, entry]) =>
+        `${path.split('node_modules/').at(-1)}@${entry.version}`,
+    );
+}
+
 describe('the installed package', () => {
   test('brings neither React nor React Native', () => {
-    const {packages} = JSON.parse(
-      readFileSync(join(installed.folder, 'package-lock.json'), 'utf8'),
-    );
-    const names = Object.keys(packages);
+    const libraries = librariesIn(installed.folder);
 
-    expect(names).toContain('node_modules/fastify');
-    expect(names.filter(name => name.includes('react'))).toEqual([]);
+    expect(libraries).toContain(`fastify@${dependencies.fastify}`);
+    expect(libraries.filter(library => library.includes('react'))).toEqual([]);
+  });
+
+  // An install ignores our lock file, so a library that has dependencies belongs in bundleDependencies.
+  test('brings only the versions that were tested', () => {
+    const tested = librariesIn(fromRoot());
+
+    expect(
+      librariesIn(installed.folder).filter(
+        library => !tested.includes(library),
+      ),
+    ).toEqual([]);
   });
 
   test('tells its version', async () => {
