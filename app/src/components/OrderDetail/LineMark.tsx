@@ -1,20 +1,23 @@
-import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import {useContext, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {palette, radii, tones} from '../../constants/theme';
 import {Ticked} from './LineToggle';
 
-// An empty box holds the tick too, white on white, so that a tap mounts nothing.
-const TICK = <Check size={24} strokeWidth={3} color={palette.surface} />;
-const CROSS = <X size={24} strokeWidth={3} color={palette.surface} />;
-
+/**
+ * An empty box holds the tick too, white on white, so that a tap mounts nothing.
+ * The tick is two borders, which cost each row far less than an icon.
+ */
 export function LineMark({crossed}: {crossed: boolean}): ReactElement {
   const ticked = useContext(Ticked);
   return (
     <View
       style={[styles.box, ticked && styles.ticked, crossed && styles.crossed]}>
-      {crossed ? CROSS : TICK}
+      {crossed ? (
+        <X size={24} strokeWidth={3} color={palette.surface} />
+      ) : (
+        <View style={styles.tick} />
+      )}
     </View>
   );
 }
@@ -30,6 +33,15 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderColor: palette.outline,
     backgroundColor: palette.surface,
+  },
+  tick: {
+    width: 19,
+    height: 10,
+    marginTop: -4,
+    borderLeftWidth: 3,
+    borderBottomWidth: 3,
+    borderColor: palette.surface,
+    transform: [{rotate: '-45deg'}],
   },
   ticked: {borderColor: palette.success, backgroundColor: palette.success},
   crossed: {borderColor: tones.red.ink, backgroundColor: tones.red.ink},
