@@ -71,3 +71,12 @@ it('saves a toggle, and puts it back with a message when it cannot', async () =>
   expect(toggle()).not.toBeChecked();
   expect(toasts).toMatchObject([{level: 'error'}]);
 });
+
+it("takes a new order's banner off that order's own screen", async () => {
+  const order = fake.office.saveOrder({number: 'A-100'});
+  await openWith(['orders'], {kind: 'new_order', target_id: order.id});
+  await press('Orders', 'tab');
+  expect(screen.getByText('News')).toBeOnTheScreen();
+  await press(/A-100/);
+  expect(screen.queryByText('News')).toBeNull();
+});

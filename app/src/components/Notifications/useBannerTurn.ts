@@ -4,15 +4,18 @@ import {
   bannerDismissed,
   type Banner,
 } from '../../features/notifications/bannersSlice';
-import {useDispatcher} from '../../store/hooks';
+import {useDispatcher, useSelect} from '../../store/hooks';
 
 /** Lets a burst gather, and keeps a double tap on one banner from reaching the next. */
 const PAUSE_MS = 500;
 const SHOWN_MS = 12_000;
 
 /** Whether the banner shows yet. Its time starts again with each notification, and on coming back to the app. */
-export function useBannerTurn({id, kind}: Banner): boolean {
+export function useBannerTurn({id, kind, count, target_id}: Banner): boolean {
   const dispatch = useDispatcher();
+  const alreadyOpen = useSelect(
+    state => count === 1 && state.orders.onScreen.includes(target_id),
+  );
   const [shown, setShown] = useState(false);
   const [appState, setAppState] = useState(AppState.currentState);
 
@@ -27,10 +30,13 @@ export function useBannerTurn({id, kind}: Banner): boolean {
 
   useEffect(() => {
     if (appState !== 'background') {
-      const timer = setTimeout(() => dispatch(bannerDismissed(kind)), SHOWN_MS);
+      const timer = setTimeout(
+        () => dispatch(bannerDismissed(kind)),
+        alreadyOpen ? 0 : SHOWN_MS,
+      );
       return () => clearTimeout(timer);
     }
-  }, [appState, dispatch, id, kind]);
+  }, [alreadyOpen, appState, dispatch, id, kind]);
 
   return shown;
 }
