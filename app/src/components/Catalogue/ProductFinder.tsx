@@ -56,7 +56,11 @@ export function ProductFinder({
       <CatalogueBanner />
       <View style={styles.list}>
         {/* Covered and not hidden, because a list with no size draws every row. */}
-        <View id={cover && 'covered'} aria-hidden={!!cover} style={styles.list}>
+        <View
+          collapsable={false}
+          id={cover && 'covered'}
+          aria-hidden={!!cover}
+          style={styles.list}>
           <ProductList
             {...(barcode === undefined ? {q} : {barcode})}
             onOpen={open}
