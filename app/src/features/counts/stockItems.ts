@@ -14,7 +14,7 @@ export interface StockItem extends ItemIds {
   waiting: boolean;
 }
 
-export const isCountWrite = (write: Write): write is QueuedCount =>
+const isCountWrite = (write: Write): write is QueuedCount =>
   write.kind === 'count';
 
 export function itemKey({product_id, variant_id}: ItemIds): string {

@@ -13,7 +13,7 @@ export type TypedQuantities = Record<string, string>;
 
 export type Receipt = Omit<ReceiveBody, 'client_id'>;
 
-export function readQuantity(
+function readQuantity(
   {ordered}: PurchaseLine,
   typed = String(ordered),
 ): ParsedCount {

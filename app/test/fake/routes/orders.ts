@@ -19,7 +19,7 @@ const visibleOrders = ({world, user}) =>
     .reverse()
     .sort((a, b) => b.created_at.localeCompare(a.created_at));
 
-export function summaryOf({world}, order) {
+function summaryOf({world}, order) {
   const {
     id,
     number,
