@@ -42,18 +42,16 @@ function moneyFor(
   return can(actor, permission) ? roundMoney(amount) : undefined;
 }
 
-const orderSums = sql<{sales: string; profit: string}>`(
-  select sum(sales) as sales, sum(profit) as profit from ${soldLines})`.as(
-  'sums',
-);
-
 export async function listSales(
   books: Books,
   query: ListQuery,
   actor: Actor,
 ): Promise<Page<SaleRow>> {
+  const sums = sql<{sales: string; profit: string}>`(
+    select sum(sales) as sales, sum(profit) as profit
+    from ${soldLines(books, sql`order_id = orders.id`)})`;
   const select = soldOrders(books)
-    .crossJoinLateral(orderSums)
+    .crossJoinLateral(sums.as('sums'))
     .select(['id', 'number', 'status', 'delivered_at', 'sales', 'profit'])
     .select(
       related('orders.customer_id', 'customers', 'name').as('customer_name'),

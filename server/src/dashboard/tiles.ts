@@ -9,10 +9,9 @@ import {sql} from 'kysely';
 import {
   amountSum,
   inThisMonth,
+  linesSoldThisMonth,
   lowProducts,
   rowCount,
-  soldLines,
-  soldOrders,
   upcomingDues,
   type Books,
 } from '../finance/sources';
@@ -42,8 +41,8 @@ export async function readTiles(
 
 async function readMoneyTiles(books: Books): Promise<Partial<Dashboard>> {
   const [sold, collected] = await Promise.all([
-    soldOrders(books)
-      .crossJoinLateral(soldLines)
+    books.db
+      .selectFrom(linesSoldThisMonth(books))
       .select([
         sql<string>`coalesce(sum(sales), 0)`.as('sales'),
         sql<string>`coalesce(sum(profit), 0)`.as('profit'),

@@ -49,23 +49,33 @@ export function soldOrders(books: Books): Rows<'orders'> {
 }
 
 interface SoldLine {
+  company_id: string;
   product_id: string;
   quantity: number;
   sales: string;
   profit: string;
 }
 
-/**
- * An order's delivered lines, unrounded. "offset 0" has them fetched order by
- * order, where the planner might read all of history.
- */
-export const soldLines: AliasedRawBuilder<SoldLine, 'sold'> = sql<SoldLine>`(
-  select product_id, quantity, quantity * unit_price as sales,
-    quantity * (unit_price - unit_cost) as profit
-  from order_lines
-  where company_id = orders.company_id and order_id = orders.id
-    and delivery_result = 'delivered'
-  offset 0)`.as('sold');
+type SoldLines = AliasedRawBuilder<SoldLine, 'sold'>;
+
+/** Some orders' delivered lines, unrounded. */
+export function soldLines(
+  {company}: Books,
+  whichOrders: RawBuilder<unknown>,
+): SoldLines {
+  return sql<SoldLine>`(
+    select company_id, product_id, quantity, quantity * unit_price as sales,
+      quantity * (unit_price - unit_cost) as profit
+    from order_lines
+    where company_id = ${company.id} and ${whichOrders}
+      and delivery_result = 'delivered')`.as('sold');
+}
+
+/** The array has them fetched in one walk of an index. A join might read all of history. */
+export function linesSoldThisMonth(books: Books): SoldLines {
+  const ids = soldOrders(books).select('id');
+  return soldLines(books, sql`order_id = any(array${ids})`);
+}
 
 export function upcomingDues(books: Books): Rows<'dues'> {
   const {first, last} = upcomingDays(today(books));

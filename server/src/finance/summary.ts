@@ -6,43 +6,47 @@ import {
   roundMoney,
   type AgingWarning,
   type Finance,
+  type LowStockWarning,
 } from '@wfs/domain';
 import {sql} from 'kysely';
 import {listLowStock} from '../dashboard/lists';
+import {alphabetically} from '../db/lists';
 import {related} from '../db/related';
 import {
   amountSum,
+  linesSoldThisMonth,
   lowProducts,
   rowCount,
-  soldLines,
-  soldOrders,
   today,
   type Books,
 } from './sources';
 
 const TOP_PRODUCTS = 10;
 
+/** The first of one kind, and how many there are. */
+interface Warnings<Warning> {
+  first: Warning[];
+  count: number;
+}
+
+const countBeforeLimit = sql<number>`count(*) over ()`.as('count');
+
 export async function readFinance(books: Books): Promise<Finance> {
-  const [sales, receivables, cheques, stock, aging, low, lowTotal] =
-    await Promise.all([
-      readSales(books),
-      totalDue(books, 'receivable'),
-      totalDue(books, 'cheque'),
-      stockValue(books),
-      agingReceivables(books),
-      listLowStock(books, {limit: LIMITS.pageMax}),
-      lowProducts(books).select(rowCount).executeTakeFirstOrThrow(),
-    ]);
+  const [sales, receivables, cheques, stock, aging, low] = await Promise.all([
+    readSales(books),
+    totalDue(books, 'receivable'),
+    totalDue(books, 'cheque'),
+    stockValue(books),
+    agingReceivables(books),
+    lowStock(books),
+  ]);
   return {
     ...sales,
     receivables: receivables.sum,
     pending_cheques: cheques,
     stock_value: stock,
-    warnings: [
-      ...aging.oldest,
-      ...low.items.map(item => ({...item, kind: 'low_stock' as const})),
-    ],
-    warning_counts: {aging_receivable: aging.count, low_stock: lowTotal.count},
+    warnings: [...aging.first, ...low.first],
+    warning_counts: {aging_receivable: aging.count, low_stock: low.count},
   };
 }
 
@@ -50,8 +54,8 @@ export async function readFinance(books: Books): Promise<Finance> {
 async function readSales(
   books: Books,
 ): Promise<Pick<Finance, 'margin' | 'top_products'>> {
-  const ranking = soldOrders(books)
-    .crossJoinLateral(soldLines)
+  const ranking = books.db
+    .selectFrom(linesSoldThisMonth(books))
     .select([
       'company_id',
       'sold.product_id as id',
@@ -100,15 +104,13 @@ async function stockValue({db, company}: Books): Promise<string> {
   return roundMoney(rows[0]?.value ?? 0);
 }
 
-async function agingReceivables(
-  books: Books,
-): Promise<{oldest: AgingWarning[]; count: number}> {
+async function agingReceivables(books: Books): Promise<Warnings<AgingWarning>> {
   const day = today(books);
   const rows = await books.db
     .selectFrom('receivables as r')
     .select(['id', 'amount', 'due_date'])
     .select(related('r.customer_id', 'customers', 'name').as('customer_name'))
-    .select(sql<number>`count(*) over ()`.as('count'))
+    .select(countBeforeLimit)
     .where('company_id', '=', books.company.id)
     .where('paid', '=', false)
     .where('due_date', '<=', lastAgingDay(day))
@@ -117,12 +119,29 @@ async function agingReceivables(
     .limit(LIMITS.pageMax)
     .execute();
   return {
-    oldest: rows.map(row => ({
+    first: rows.map(row => ({
       ...row,
       kind: 'aging_receivable',
       amount: roundMoney(row.amount),
       days_overdue: daysBetween(row.due_date, day),
     })),
+    count: rows[0]?.count ?? 0,
+  };
+}
+
+/** The count has to look at every product, so it also picks those to list. */
+async function lowStock(books: Books): Promise<Warnings<LowStockWarning>> {
+  const limit = LIMITS.pageMax;
+  const rows = await lowProducts(books)
+    .select(['id', countBeforeLimit])
+    .orderBy(alphabetically('products').key)
+    .orderBy('id')
+    .limit(limit)
+    .execute();
+  const ids = rows.map(row => row.id);
+  const {items} = await listLowStock(books, {ids, limit});
+  return {
+    first: items.map(item => ({...item, kind: 'low_stock'})),
     count: rows[0]?.count ?? 0,
   };
 }
