@@ -1,4 +1,6 @@
 import {randomUUID} from 'node:crypto';
+import {judgeReady} from '@wfs/domain';
+import fc from 'fast-check';
 import {beforeEach, expect, test} from 'vitest';
 import {setReady} from '../src/orders/ready';
 import {ok, onEachDatabase} from './support';
@@ -72,6 +74,7 @@ onEachDatabase('Ready writes', server => {
 
     for (const line of [
       order.lines[0],
+      {...order.lines[1], rev: 2 ** 31 - 1},
       {id: randomUUID(), rev: 0},
       other.lines[0],
     ]) {
@@ -101,6 +104,42 @@ onEachDatabase('Ready writes', server => {
       false,
     ]);
     expect(reply.order.version).toBe(3);
+  });
+
+  test('any write ends as `judgeReady` tells the phone that it will', async () => {
+    const picks = fc.array(
+      fc.record({place: fc.nat(2), ahead: fc.constantFrom(0, 0, 0, 0, 1)}),
+      {minLength: 1, maxLength: 4},
+    );
+    const at = new Date().toISOString();
+    server.setTime(at);
+    await fc.assert(
+      fc.asyncProperty(fc.boolean(), picks, async (ready, picked) => {
+        const before = await current();
+        const lines = picked.map(({place, ahead}) => ({
+          id: before.lines[place].id,
+          rev: before.lines[place].rev + ahead,
+        }));
+        const {accepted, refused, ...totals} = judgeReady(
+          before,
+          {ready, lines},
+          company.actor,
+          at,
+        );
+
+        const reply = await ok(owner.prepareAll(order, {ready, lines}));
+        expect(reply).toMatchObject({refused, order: totals});
+        expect(await current()).toEqual({
+          ...before,
+          ...totals,
+          version: before.version + Math.sign(accepted.length),
+          lines: before.lines.map(line => ({
+            ...line,
+            ...accepted.find(({id}) => id === line.id),
+          })),
+        });
+      }),
+    );
   });
 
   test('a cancelled order refuses single and bulk writes', async () => {
@@ -268,6 +307,28 @@ onEachDatabase('Ready writes', server => {
       [1, 'Pia'],
       [0, null],
     ]);
+  });
+
+  test('a rush of taps on many orders answers each with its own order', async () => {
+    const orders = [];
+    while (orders.length < 30) {
+      orders.push(await company.addOrder({lines: 1}));
+    }
+    const results = await Promise.all(
+      orders.map(({id, lines}) =>
+        setReady(server.app, company.actor, id, {
+          client_id: randomUUID(),
+          ready: true,
+          lines,
+        }),
+      ),
+    );
+    expect(results).toMatchObject(
+      orders.map(({id, lines}) => ({
+        refused: null,
+        order: {id, status: 'ready', lines: [{id: lines[0].id, rev: 1}]},
+      })),
+    );
   });
 
   test('one client_id sent to two orders at once applies to one', async () => {

@@ -10,7 +10,8 @@ export function readBodiesAsJson(app: App): void {
   const parse = app.getDefaultJsonParser('error', 'error');
   app.removeAllContentTypeParsers();
   app.addContentTypeParser<Buffer>(
-    '*',
+    // Fastify remembers its choice of parser only for a type that is named.
+    ['application/json', '*'],
     {parseAs: 'buffer'},
     (request, body, done) => {
       if (body.length === 0) {

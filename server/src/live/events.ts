@@ -16,18 +16,6 @@ export type LiveEvent =
 
 export type CompanyEvent = LiveEvent & {company_id: string};
 
-const NOTIFY_LIMIT_BYTES = 8_000;
-
-/** An order's lines are left out when they do not fit, and phones then fetch the order. */
-export function encodeEvent(companyId: string, event: LiveEvent): string {
-  const whole: CompanyEvent = {...event, company_id: companyId};
-  const payload = JSON.stringify(whole);
-  return whole.kind === 'order' &&
-    Buffer.byteLength(payload) >= NOTIFY_LIMIT_BYTES
-    ? JSON.stringify({...whole, message: {...whole.message, lines: undefined}})
-    : payload;
-}
-
 const notify = prepared(
   `select pg_notify('${CHANNEL}', payload) from unnest($1::text[]) payload`,
 );
@@ -39,6 +27,8 @@ export async function publish(
   events: readonly LiveEvent[],
 ): Promise<void> {
   if (events.length > 0) {
-    await notify(db, [events.map(event => encodeEvent(companyId, event))]);
+    await notify(db, [
+      events.map(event => JSON.stringify({...event, company_id: companyId})),
+    ]);
   }
 }

@@ -1,16 +1,13 @@
 import {can, canSeeOrder, type Order} from '@wfs/domain';
 import type {Actor} from '../context';
-import {prepared, type Statement} from '../db/prepared';
+import {prepared} from '../db/prepared';
 import {byId} from '../db/rows';
 import type {Db} from '../db/tables';
 import {notFound} from '../errors';
 
-/** One statement, so that an order's version always matches its lines. */
-function selectOrders(
-  whichOrders: string,
-  whichLines: string,
-): Statement<Order> {
-  return prepared(`
+/** One statement, so that an order's version always matches its lines. `$1` is the company. */
+export function selectOrders(orders = 'orders', lines = 'order_lines'): string {
+  return `
     select o.id, o.number, o.status, o.version, o.customer_id, o.driver_id, o.notes,
       o.created_at, o.dispatched_at, o.delivered_at, o.total, o.line_count, o.ready_count,
       (select to_json(c) from (
@@ -26,23 +23,17 @@ function selectOrders(
             where company_id = $1 and id = l.variant_id) as attributes,
           l.quantity, l.unit_price::text, l.unit_cost::text,
           l.delivery_result, l.not_taken_reason
-        from order_lines l,
+        from ${lines} l,
           lateral (select name, sku from products
             where company_id = $1 and id = l.product_id limit 1) p
-        where l.company_id = $1 and ${whichLines}
+        where l.company_id = $1 and l.order_id = o.id
         order by l.position) line)) as lines
-    from orders o
-    where o.company_id = $1 and ${whichOrders}`);
+    from ${orders} o
+    where o.company_id = $1`;
 }
 
-const selectOne = selectOrders('o.id = $2', 'l.order_id = o.id');
-const selectMany = selectOrders('o.id = any($2)', 'l.order_id = o.id');
-// Written so that the planner finds the lines by their own ids, never by walking
-// the order, and keeps one plan however many ids there are.
-const selectSomeLines = selectOrders(
-  'o.id = any(array(select jsonb_object_keys($2::jsonb)::uuid))',
-  'l.id = any(($2::jsonb ->> o.id::text)::uuid[]) and l.order_id is not distinct from o.id',
-);
+const selectOne = prepared<Order>(`${selectOrders()} and o.id = $2`);
+const selectMany = prepared<Order>(`${selectOrders()} and o.id = any($2)`);
 
 export function hideCosts(order: Order, actor: Actor): Order {
   if (!can(actor, 'view_cost')) {
@@ -78,19 +69,6 @@ export async function readOrder(
     throw notFound('Order');
   }
   return hideCosts(order, actor);
-}
-
-/** Orders with only the named lines, and with their costs. */
-export function readSomeLines(
-  db: Db,
-  companyId: string,
-  wanted: {orderId: string; lines: readonly {id: string}[]}[],
-): Promise<Order[]> {
-  const lineIds = wanted.map(({orderId, lines}) => [
-    orderId,
-    `{${lines.map(line => line.id)}}`,
-  ]);
-  return selectSomeLines(db, [companyId, Object.fromEntries(lineIds)]);
 }
 
 /** In the field, an order that the user may not see does not exist. */

@@ -1,103 +1,87 @@
-import type {Order, ReadyVerdict} from '@wfs/domain';
+import {
+  isInWarehouse,
+  ORDER_STATUSES,
+  type LineReadiness,
+  type Order,
+} from '@wfs/domain';
 import {CHANNEL} from '../db/database';
 import {prepared} from '../db/prepared';
-import {byId} from '../db/rows';
 import type {Db} from '../db/tables';
-import {encodeEvent} from '../live/events';
 import type {Receipt} from '../writes/applyOnce';
-import {orderEvent} from './update';
+import {selectOrders} from './read';
 
-export interface JudgedTap {
-  /** As it was read, with the lines concerned. */
-  order: Order;
-  verdict: ReadyVerdict;
+/** Without a receipt, the caller sees to it that the tap is applied once. */
+export interface Tap extends Partial<Receipt> {
+  orderId: string;
+  /** As the tap leaves them. */
+  lines: LineReadiness[];
   userId: string;
   at: string;
-  receipt?: Receipt;
 }
+
+/** A notification holds 8,000 bytes. Longer lines are left out, and phones then fetch the order. */
+const EVENT_LINES_BYTES = 7_500;
 
 // A tap is the most frequent write, so this one statement does the work of
 // `advanceOrder` and, given a receipt, of `applyOnce` too. It waits for no lock,
-// so one busy order holds up no other. Each `any` keeps the planner on the key.
-const store = prepared<{id: string}>(`
+// so one busy order holds up no other. Each `any` and `limit` keeps the planner on the key.
+const store = prepared<Order>(`
   with taps as materialized (
-    select tap.* from json_to_recordset($2) tap(
-      id uuid, version integer, status text, ready_count integer, line_ids uuid[],
-      ready boolean, ready_by uuid, ready_by_name text, ready_at timestamptz,
-      user_id uuid, at timestamptz, event text, client_id uuid, fingerprint text, lock_name text),
-    lateral (select from orders
-      where company_id = $1 and id = tap.id and version = tap.version - 1
-      for no key update skip locked) unchanged
-    where coalesce(pg_try_advisory_xact_lock(hashtextextended(lock_name, 0)), true)
+    select tap.*, gain
+    from json_to_recordset($2) tap("orderId" uuid, lines jsonb, "userId" uuid, at timestamptz,
+        "clientId" uuid, fingerprint text, "lockName" text),
+      lateral (select sum(sent.ready::integer - stored.ready::integer) as gain
+        from jsonb_to_recordset(lines) sent(id uuid, rev bigint, ready boolean),
+          lateral (select order_id, rev, ready from order_lines
+            where company_id = $1 and id = sent.id limit 1) stored
+        where stored.order_id = "orderId" and stored.rev = sent.rev - 1
+        having count(*) = jsonb_array_length(lines)) fresh,
+      lateral (select version, status from orders
+        where company_id = $1 and id = "orderId" limit 1) seen,
+      -- Unlike the reads above, the lock sees what has committed since the statement began.
+      lateral (select from orders
+        where company_id = $1 and id = "orderId" and version = seen.version
+        for no key update skip locked) unchanged
+    where gain is not null and seen.status = any('{${ORDER_STATUSES.filter(isInWarehouse)}}')
+      and coalesce(pg_try_advisory_xact_lock(hashtextextended("lockName", 0)), true)
   ), changed as (
-    update orders o set version = t.version, status = t.status, ready_count = t.ready_count
-    from taps t
-    where company_id = $1 and o.id = any(array(select id from taps)) and o.id::text = t.id::text
-  ), lines as (
-    update order_lines l set rev = rev + 1, ready = t.ready,
-      ready_by = t.ready_by, ready_by_name = t.ready_by_name, ready_at = t.ready_at
-    from taps t
-    where company_id = $1 and l.id = any(array(select unnest(line_ids) from taps))
-      and l.order_id::text = t.id::text
+    update orders o set version = version + 1, ready_count = ready_count + gain,
+      status = case when ready_count + gain = line_count then 'ready' else 'preparing' end
+    from taps
+    where company_id = $1 and id = any(array(select "orderId" from taps))
+      and id::text = "orderId"::text
+    returning o.*, pg_notify('${CHANNEL}', json_build_object(
+      'company_id', company_id, 'kind', 'order', 'drivers', array[driver_id],
+      'message', jsonb_build_object(
+        'type', 'order', 'order_id', id, 'version', version, 'status', status, 'lines', lines)
+        - case when octet_length(lines::text) > ${EVENT_LINES_BYTES} then 'lines' else '' end
+    )::text)
+  ), sent as (
+    select line.* from taps, jsonb_populate_recordset(null::order_lines, lines) line
+  ), changed_lines as (
+    update order_lines l set rev = sent.rev, ready = sent.ready,
+      ready_by = sent.ready_by, ready_by_name = sent.ready_by_name, ready_at = sent.ready_at
+    from sent
+    where l.company_id = $1 and l.id = any(array(select id from sent))
+      and l.id::text = sent.id::text
+    returning l.*
   ), feed as (
     insert into changes (company_id, collection, id, action, user_id, at)
-    select $1, 'orders', id, 'ready', user_id, at from taps
+    select $1, 'orders', "orderId", 'ready', "userId", at from taps
   ), receipts as (
     insert into applied_writes (company_id, user_id, client_id, fingerprint, outcome, at)
-    select $1, user_id, client_id, fingerprint, 'null', at from taps where client_id is not null
+    select $1, "userId", "clientId", fingerprint, 'null', at from taps where "clientId" is not null
   )
-  select id, pg_notify('${CHANNEL}', event) from taps`);
-
-function applied({
-  order,
-  verdict: {accepted, status, ready_count},
-}: JudgedTap): Order {
-  const states = byId(accepted);
-  return {
-    ...order,
-    status,
-    ready_count,
-    version: order.version + 1,
-    lines: order.lines.map(line => ({...line, ...states.get(line.id)})),
-  };
-}
+  ${selectOrders('changed', 'changed_lines')}`);
 
 /**
- * Stores the accepted lines of taps on different orders, and returns those orders with
- * them applied. It leaves out an order that is locked, or has changed since it was read.
+ * Stores taps on different orders, and returns those orders with the lines concerned and
+ * their costs. It leaves out a tap with a stale line, or whose order is locked or closed.
  */
-export async function storeReady(
+export function storeReady(
   db: Db,
   companyId: string,
-  taps: JudgedTap[],
+  taps: Tap[],
 ): Promise<Order[]> {
-  const orders = new Map<string, Order>();
-  const rows = taps
-    .filter(({verdict}) => verdict.accepted.length > 0)
-    .map(tap => {
-      const {accepted, status, ready_count} = tap.verdict;
-      const {ready, ready_by, ready_by_name, ready_at} = accepted[0]!;
-      const order = applied(tap);
-      orders.set(order.id, order);
-      return {
-        id: order.id,
-        version: order.version,
-        status,
-        ready_count,
-        line_ids: accepted.map(line => line.id),
-        ready,
-        ready_by,
-        ready_by_name,
-        ready_at,
-        client_id: tap.receipt?.clientId,
-        fingerprint: tap.receipt?.fingerprint,
-        lock_name: tap.receipt?.lockName,
-        user_id: tap.userId,
-        at: tap.at,
-        event: encodeEvent(companyId, orderEvent(order, accepted)),
-      };
-    });
-  const stored =
-    rows.length > 0 ? await store(db, [companyId, JSON.stringify(rows)]) : [];
-  return stored.map(({id}) => orders.get(id)!);
+  return store(db, [companyId, JSON.stringify(taps)]);
 }

@@ -1,4 +1,4 @@
-import {OPEN_STATUSES, type LineReadiness} from '@wfs/domain';
+import {OPEN_STATUSES} from '@wfs/domain';
 import {sql, type Expression, type SqlBool} from 'kysely';
 import {recordChanges} from '../changes/record';
 import type {Write} from '../context';
@@ -14,15 +14,12 @@ export interface OrderNews extends Pick<
   former_driver_id?: string | null;
 }
 
-export function orderEvent(
-  order: OrderNews,
-  lines?: LineReadiness[],
-): LiveEvent {
+function orderEvent(order: OrderNews): LiveEvent {
   const {id, version, status, driver_id, former_driver_id} = order;
   return {
     kind: 'order',
     drivers: former_driver_id ? [driver_id, former_driver_id] : [driver_id],
-    message: {type: 'order', order_id: id, version, status, lines},
+    message: {type: 'order', order_id: id, version, status},
   };
 }
 
