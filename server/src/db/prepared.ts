@@ -1,4 +1,4 @@
-import {CompiledQuery} from 'kysely';
+import {CompiledQuery, type Compilable} from 'kysely';
 import type {Db} from './tables';
 
 export type Statement<Row> = (db: Db, parameters: unknown[]) => Promise<Row[]>;
@@ -11,6 +11,15 @@ export function prepared<Row>(text: string): Statement<Row> {
   const query = CompiledQuery.raw(text);
   return async (db, parameters) =>
     (await db.executeQuery<Row>({...query, parameters})).rows;
+}
+
+/** For a built query that takes few forms, and whose best plan does not depend on its parameters. */
+export function runPrepared<Row>(
+  db: Db,
+  query: Compilable<Row>,
+): Promise<Row[]> {
+  const {sql, parameters} = query.compile();
+  return prepared<Row>(sql)(db, [...parameters]);
 }
 
 export function statementName(text: string): string | undefined {
