@@ -61,6 +61,23 @@ describe('the embedded database', () => {
   });
 });
 
+forEachKind('values', kind => {
+  test('a time is read as ISO 8601 in UTC, to the millisecond', async () => {
+    const {location} = await storageForTest(kind);
+    const {rows} = await withDatabase(location, ({db}) =>
+      sql`select ('2026-06-01 00:30:00' || fraction || '+02')::timestamptz as at
+        from unnest(array['', '.5', '.05', '.123', '.123456']) fraction`.execute(
+        db,
+      ),
+    );
+    expect(rows).toEqual(
+      ['000', '500', '050', '123', '123'].map(ms => ({
+        at: `2026-05-31T22:30:00.${ms}Z`,
+      })),
+    );
+  });
+});
+
 forEachKind('migrations', kind => {
   test('a database from a newer release is refused', async () => {
     const {location} = await storageForTest(kind);

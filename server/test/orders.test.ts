@@ -58,6 +58,30 @@ onEachDatabase('orders in the field', server => {
       expect(await numbers({status: 'dispatched'})).toEqual(['GONE']);
     });
 
+    test('finds a number by the whole word, and not by its digits alone', async () => {
+      for (const number of ['SO-1234', 'RE-1234', '123/2026', '2026/123']) {
+        await company.addOrder({number});
+      }
+      expect(await numbers({q: 'so-123'})).toEqual(['SO-1234']);
+      expect(await numbers({q: '123/2026'})).toEqual(['123/2026']);
+      expect((await numbers({q: '1234'})).sort()).toEqual([
+        'RE-1234',
+        'SO-1234',
+      ]);
+    });
+
+    test('shows an order as its detail does', async () => {
+      const order = await company.addOrder({
+        created_at: '2026-03-01T08:00:00.100Z',
+      });
+      const [summary] = (await owner.read('/orders')).items;
+      expect(summary).toMatchObject({
+        created_at: '2026-03-01T08:00:00.100Z',
+        total: '60.00',
+      });
+      expect(order).toMatchObject(summary);
+    });
+
     test('names the parameter that is wrong', async () => {
       for (const query of [
         'limit=0',
@@ -75,6 +99,24 @@ onEachDatabase('orders in the field', server => {
         });
       }
     });
+  });
+
+  test('a batch of more lines than one statement takes arrives whole', async () => {
+    const model = await company.addOrder({lines: 1});
+    const items = [1, 2, 3].map(() => ({
+      ...model,
+      id: randomUUID(),
+      lines: Array.from({length: 700}, () => ({
+        ...model.lines[0],
+        id: randomUUID(),
+      })),
+    }));
+    await ok(owner.put('/office/orders', {items}));
+    for (const order of items) {
+      expect((await owner.read(`/orders/${order.id}`)).lines).toEqual(
+        order.lines,
+      );
+    }
   });
 
   describe('who sees what', () => {

@@ -1,3 +1,4 @@
+import {LIMITS} from '@wfs/domain';
 import {sql, type Insertable, type RawBuilder, type Selectable} from 'kysely';
 import type {Write} from '../context';
 import type {CompanyRow, Db, Tables} from './tables';
@@ -58,15 +59,19 @@ export async function loadRows<Name extends KeyedTable>(
   return byId(rows);
 }
 
-/** Inserts any number of rows, all with the same columns, in one statement. */
+/**
+ * The lines of a large batch go in parts, to keep the buffers small. Its records go
+ * together, so that two users can swap their names.
+ */
+const STATEMENT_ROWS = LIMITS.batchRecords;
+
+/** Inserts any number of rows, all with the same columns. */
 export async function insertRows<Name extends keyof Tables>(
   db: Db,
   table: Name,
   rows: readonly Insertable<Tables[Name]>[],
 ): Promise<void> {
-  if (rows[0]) {
-    await insertion(table, Object.keys(rows[0]), rows).execute(db);
-  }
+  await insert(db, table, rows, sql``);
 }
 
 /** As `insertRows`, but a row whose key exists is updated. */
@@ -75,24 +80,31 @@ export async function upsertRows<Name extends KeyedTable>(
   table: Name,
   rows: readonly Row<Name>[],
 ): Promise<void> {
-  if (rows[0]) {
-    const columns = Object.keys(rows[0]);
-    const updates = columns
-      .filter(column => column !== 'company_id' && column !== 'id')
-      .map(column => sql`${sql.id(column)} = excluded.${sql.id(column)}`);
-    await sql`${insertion(table, columns, rows)}
-      on conflict (company_id, id) do update set ${sql.join(updates)}`.execute(
+  const updates = Object.keys(rows[0] ?? {})
+    .filter(column => column !== 'company_id' && column !== 'id')
+    .map(column => sql`${sql.id(column)} = excluded.${sql.id(column)}`);
+  await insert(
+    db,
+    table,
+    rows,
+    sql`on conflict (company_id, id) do update set ${sql.join(updates)}`,
+  );
+}
+
+async function insert(
+  db: Db,
+  table: string,
+  rows: readonly object[],
+  onConflict: RawBuilder<unknown>,
+): Promise<void> {
+  const list = sql.join(
+    Object.keys(rows[0] ?? {}).map(column => sql.id(column)),
+  );
+  for (let start = 0; start < rows.length; start += STATEMENT_ROWS) {
+    const part = JSON.stringify(rows.slice(start, start + STATEMENT_ROWS));
+    await sql`insert into ${sql.table(table)} (${list}) select ${list}
+      from json_populate_recordset(null::${sql.table(table)}, ${part}) ${onConflict}`.execute(
       db,
     );
   }
-}
-
-function insertion(
-  table: string,
-  columns: string[],
-  rows: readonly object[],
-): RawBuilder<unknown> {
-  const list = sql.join(columns.map(column => sql.id(column)));
-  return sql`insert into ${sql.table(table)} (${list}) select ${list}
-    from json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(rows)})`;
 }

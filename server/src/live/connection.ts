@@ -48,11 +48,11 @@ export class Connection {
     this.socket.once('close', handle);
   }
 
-  send(json: string): void {
+  send(json: string | Buffer): void {
     if (this.socket.bufferedAmount > SOCKET_LIMITS.unreadBytes) {
       this.socket.terminate();
     } else if (this.isOpen) {
-      this.socket.send(json);
+      this.socket.send(json, {binary: false});
     }
   }
 

@@ -176,7 +176,7 @@ export class Hub {
     message: ServerMessage,
     hears: (actor: Actor) => boolean,
   ): void {
-    const json = JSON.stringify(message);
+    const json = Buffer.from(JSON.stringify(message));
     for (const member of this.companies.get(companyId) ?? []) {
       if (hears(member.actor)) {
         member.connection.send(json);
