@@ -35,7 +35,12 @@ export const customers: Collection<Customer> & Writable<OfficeCustomerInput> = {
     const updated = edits.flatMap(({before}) => before?.id ?? []);
     if (updated.length > 0) {
       await refreshOpenOrders(write, isAnyOf('customer_id', updated));
-      await renameInOrderSearch(write, updated);
+    }
+    const renamed = edits.flatMap(({before, after}) =>
+      before && before.search_text !== after.search_text ? after.id : [],
+    );
+    if (renamed.length > 0) {
+      await renameInOrderSearch(write, renamed);
     }
   },
 };
@@ -74,6 +79,5 @@ async function renameInOrderSearch(
   await sql`
     update orders o set search_text = ${searchText} from customers c
     where c.company_id = ${actor.company_id} and ${isAnyOf('c.id', ids)}
-      and o.company_id = c.company_id and o.customer_id = c.id
-      and o.search_text <> ${searchText}`.execute(db);
+      and o.company_id = c.company_id and o.customer_id = c.id`.execute(db);
 }
