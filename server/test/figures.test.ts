@@ -244,7 +244,7 @@ onEachDatabase('Home and Finance', server => {
         number: past,
         status: 'delivered',
         delivered_at: `${past}T12:00:00Z`,
-        lines: [{...line, id: randomUUID()}],
+        lines: Array.from({length: 10}, () => ({...line, id: randomUUID()})),
       }),
       payments: past => ({paid_at: `${past}T12:00:00Z`}),
       receivables: due_date => ({due_date, paid: true}),
@@ -270,5 +270,22 @@ onEachDatabase('Home and Finance', server => {
     });
     expect(rowsRead).toBeGreaterThan(0);
     expect(rowsRead).toBeLessThan(1000);
+  });
+
+  test('Finance warns of the first 200 low products by name, and counts them all', async () => {
+    const items = Array.from({length: 205}, (_, nth) => ({
+      id: randomUUID(),
+      name: `Spice ${100 + nth}`,
+      sku: `S-${nth}`,
+      sale_price: '2',
+      purchase_price: '1',
+    }));
+    await ok(owner.put('/office/products', {items: items.toReversed()}));
+
+    const {warnings, warning_counts} = await owner.read('/finance');
+    expect(warning_counts.low_stock).toBe(205);
+    expect(warnings.map(({id}) => id)).toEqual(
+      items.slice(0, 200).map(({id}) => id),
+    );
   });
 });
