@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {judgeReady} from '@wfs/domain';
 import fc from 'fast-check';
-import {beforeEach, expect, test} from 'vitest';
+import {beforeEach, expect, test, vi} from 'vitest';
 import {setReady} from '../src/orders/ready';
 import {ok, onEachDatabase} from './support';
 
@@ -329,6 +329,23 @@ onEachDatabase('Ready writes', server => {
         order: {id, status: 'ready', lines: [{id: lines[0].id, rev: 1}]},
       })),
     );
+  });
+
+  test('a statement that hangs holds up no later tap', async () => {
+    const executeQuery = vi
+      .fn(query => server.db.executeQuery(query))
+      .mockReturnValueOnce(new Promise(() => {}));
+    const context = {db: {executeQuery}, now: server.app.now};
+    const tap = line =>
+      setReady(context, company.actor, order.id, {
+        client_id: randomUUID(),
+        ready: true,
+        lines: [line],
+      });
+
+    tap(order.lines[0]);
+    await vi.waitFor(() => expect(executeQuery).toHaveBeenCalled());
+    expect((await tap(order.lines[1])).order.ready_count).toBe(1);
   });
 
   test('one client_id sent to two orders at once applies to one', async () => {

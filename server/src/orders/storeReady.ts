@@ -22,17 +22,19 @@ export interface Tap extends Partial<Receipt> {
 /** A notification holds 8,000 bytes. Longer lines are left out, and phones then fetch the order. */
 const EVENT_LINES_BYTES = 7_500;
 
-// A tap is the most frequent write, so this one statement does the work of
-// `advanceOrder` and, given a receipt, of `applyOnce` too. It waits for no lock,
+// A tap is the most frequent write, so this one statement does the work of `advanceOrder`,
+// of `statusFromReadiness` and, given a receipt, of `applyOnce`. It waits for no lock,
 // so one busy order holds up no other. Each `any` and `limit` keeps the planner on the key.
 const store = prepared<Order>(`
   with taps as materialized (
-    select tap.*, gain
+    select tap.*, fresh.*
     from json_to_recordset($2) tap("orderId" uuid, lines jsonb, "userId" uuid, at timestamptz,
         "clientId" uuid, fingerprint text, "lockName" text),
-      lateral (select sum(sent.ready::integer - stored.ready::integer) as gain
-        from jsonb_to_recordset(lines) sent(id uuid, rev bigint, ready boolean),
-          lateral (select order_id, rev, ready from order_lines
+      lateral (select sum(sent.ready::integer - stored.ready::integer) as gain,
+          jsonb_agg(line order by stored.position) as sorted
+        from jsonb_array_elements(lines) line,
+          jsonb_to_record(line) sent(id uuid, rev bigint, ready boolean),
+          lateral (select order_id, position, rev, ready from order_lines
             where company_id = $1 and id = sent.id limit 1) stored
         where stored.order_id = "orderId" and stored.rev = sent.rev - 1
         having count(*) = jsonb_array_length(lines)) fresh,
@@ -53,7 +55,7 @@ const store = prepared<Order>(`
     returning o.*, pg_notify('${CHANNEL}', json_build_object(
       'company_id', company_id, 'kind', 'order', 'drivers', array[driver_id],
       'message', jsonb_build_object(
-        'type', 'order', 'order_id', id, 'version', version, 'status', status, 'lines', lines)
+        'type', 'order', 'order_id', id, 'version', version, 'status', status, 'lines', sorted)
         - case when octet_length(lines::text) > ${EVENT_LINES_BYTES} then 'lines' else '' end
     )::text)
   ), sent as (

@@ -26,19 +26,33 @@ type TapQueue = (tap: Tap) => Promise<Order | undefined>;
 
 /** A statement and its commit cost about as much as this many taps within it. */
 const WORTH_A_STATEMENT = 8;
+/** So that a statement that hangs holds up no later tap. */
+const LONGEST_WAIT_MS = 20;
 
 /** A lone tap goes at once. The more statements are running, the more taps the next one waits for. */
 function createQueue(db: Db, companyId: string): TapQueue {
   let running = 0;
   let waiting = 0;
   let sendBatch: () => void;
+  let deadline: NodeJS.Timeout;
+
+  function send(): void {
+    clearTimeout(deadline);
+    waiting = 0;
+    running++;
+    sendBatch();
+  }
 
   function sendIfEnough(): void {
     if (waiting > 0 && waiting >= running * WORTH_A_STATEMENT) {
-      waiting = 0;
-      running++;
-      sendBatch();
+      send();
     }
+  }
+
+  function openBatch(dispatch: () => void): void {
+    sendBatch = dispatch;
+    deadline = setTimeout(send, LONGEST_WAIT_MS);
+    setImmediate(sendIfEnough);
   }
 
   const loader = new DataLoader<Tap, Order | undefined>(
@@ -47,15 +61,13 @@ function createQueue(db: Db, companyId: string): TapQueue {
         running--;
         sendIfEnough();
       }),
-    {cache: false, batchScheduleFn: send => (sendBatch = send)},
+    {cache: false, batchScheduleFn: openBatch},
   );
 
   return tap => {
     const outcome = loader.load(tap);
     if (++waiting >= WORTH_A_STATEMENT) {
       sendIfEnough();
-    } else if (waiting === 1) {
-      setImmediate(sendIfEnough);
     }
     return outcome;
   };
