@@ -16,6 +16,7 @@ async function buildServer(): Promise<boolean> {
     platform: 'node',
     format: 'esm',
     target: 'node20',
+    // Kysely, TypeBox and libphonenumber are bundled: as hundreds of files each, they cost memory.
     external: Object.keys(manifest.dependencies),
   }).then(
     () => true,
