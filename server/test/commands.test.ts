@@ -106,13 +106,18 @@ forEachKind('commands', kind => {
       oneLine('already exists'),
     );
     const password = 'a new password';
-    const reset = await runCommand(
-      ['reset-password', '--code', 'acme', '--user', 'Owner'],
-      {...env, OWNER_PASSWORD: password},
-    );
-    expect(reset.code).toBe(0);
-    const {url} = await spawnServer(env);
-    expect((await apiClient(url, owner.token).get('/me')).status).toBe(401);
-    await signIn(url, {...owner.credentials, password});
+    let {token} = owner;
+    for (const kind of ['a new password', 'the same again']) {
+      const reset = await runCommand(
+        ['reset-password', '--code', 'acme', '--user', 'Owner'],
+        {...env, OWNER_PASSWORD: password},
+      );
+      expect(reset.code).toBe(0);
+      const {url, stop} = await spawnServer(env);
+      const {status} = await apiClient(url, token).get('/me');
+      expect({kind, status}).toEqual({kind, status: 401});
+      ({token} = await signIn(url, {...owner.credentials, password}));
+      await stop();
+    }
   });
 });

@@ -1,4 +1,5 @@
 import {clearLockout} from '../auth/lockout';
+import {announceAccount, endAllSessions} from '../auth/sessions';
 import {findAccount} from '../auth/signIn';
 import {withDatabase} from '../db/open';
 import {SetupError} from '../errors';
@@ -27,7 +28,10 @@ export function resetPassword(options: ResetOptions): Promise<void> {
     await saveRecords({db, now: () => new Date()}, {...user, company}, users, [
       {id: user.id, password},
     ]);
+    // Saving does neither when the password is the same as before.
     await clearLockout(db, user);
+    await endAllSessions(db, user);
+    await announceAccount(db, user);
     console.log(
       `Set the password of ${user.username}.${user.active ? '' : ' The account is still disabled.'}`,
     );
