@@ -1,4 +1,4 @@
-import {roundMoney} from '@wfs/domain';
+import {formatMoney, roundMoney} from '@wfs/domain';
 import {sql} from 'kysely';
 import type {Context} from '../context';
 import {holdLock} from '../db/locks';
@@ -58,15 +58,11 @@ export async function announceDues(books: Books): Promise<void> {
     })),
   );
 
-  const money = new Intl.NumberFormat('en', {
-    style: 'currency',
-    currency: company.currency,
-  });
   const notices = dues.map(due => ({
     target_id: due.id,
     title: `${LABELS[due.kind]} due ${dayAndMonth.format(new Date(due.due_date))}`,
     body: due.customer,
-    amount: money.format(Number(roundMoney(due.amount))),
+    amount: formatMoney(roundMoney(due.amount), company.currency),
   }));
   await raise({db, at: now.toISOString()}, company.id, 'due', notices);
 }
