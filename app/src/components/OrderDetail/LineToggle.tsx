@@ -1,6 +1,6 @@
 import {
   createContext,
-  useReducer,
+  useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
@@ -15,6 +15,9 @@ import {selectShownLine} from '../../features/orders/shownOrder';
 import {useSelect} from '../../store/hooks';
 
 export const Ticked = createContext(false);
+
+/** As on a phone. A browser waits, and may still be painting the press when the finger lifts. */
+const PRESS_AT_ONCE = {delayPressIn: 0};
 
 interface Props {
   orderId: string;
@@ -42,21 +45,27 @@ export function LineToggle({
   const ready = useSelect(
     state => selectShownLine(state, orderId, lineId)?.ready === true,
   );
-  const [, readAgain] = useReducer((taps: number) => taps + 1, 0);
+  // An object, so that a press always redraws, also one by a screen reader.
+  const [finger, setFinger] = useState({down: false});
+  const lift = (): void => setFinger({down: false});
   return (
     <Pressable
+      {...PRESS_AT_ONCE}
       role="checkbox"
       aria-checked={ready}
       aria-label={label}
       disabled={disabled}
+      onPressIn={() => setFinger({down: true})}
+      // Later, so that a tap redraws once and not twice.
+      onPressOut={() => setTimeout(lift, 0)}
       onPress={() => {
         onTap(lineId);
-        readAgain();
+        lift();
       }}
-      style={({pressed}) => [
+      style={[
         ready ? styles.ready : styles.unready,
         style,
-        pressed && styles.pressed,
+        finger.down && styles.pressed,
       ]}>
       <Ticked value={ready}>{children}</Ticked>
     </Pressable>
