@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {
   cachedText,
   fake,
@@ -28,6 +28,19 @@ describe('Home', () => {
     await openWith('dashboard', 'view_finance');
     await press(/^€37.02 Sales/);
     expect(screen.getByText('A-100')).toBeOnTheScreen();
+  });
+
+  it("fetches the rest of a tile's list at its end", async () => {
+    Array.from({length: 51}, addSale);
+    await openWith('dashboard', 'view_finance');
+    await press(/ Sales\./);
+    fireEvent(screen.getByTestId('/dashboard/sales'), 'endReached');
+    await pass(400);
+    expect(
+      fake.requests
+        .filter(({route}) => route.startsWith('GET /dashboard/'))
+        .map(({query}) => Boolean(query.cursor)),
+    ).toEqual([false, true]);
   });
 
   it('drops money from the screen and the cache when view_finance is removed', async () => {
