@@ -233,6 +233,15 @@ describe('Dispatch', () => {
     expect(fake.office.order(order.id).status).toBe('dispatched');
   });
 
+  it('keeps its warning under the finger when a colleague unmarks a line', async () => {
+    const {order, max} = await openOrder({driver_id: null});
+    await press('Prepare all');
+    await press('Dispatch');
+    await meanwhile(() => max.tap(order, 'Coffee', false));
+    await press('Dispatch anyway');
+    expect(toasts).toMatchObject([{title: 'Could not dispatch order A-100'}]);
+  });
+
   it('is refused when the order has changed since the user looked', async () => {
     const {order} = await openOrder();
     await press('Prepare all');

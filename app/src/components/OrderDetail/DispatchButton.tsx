@@ -1,6 +1,6 @@
 import type {Order} from '@wfs/domain';
 import {useState, type ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {palette} from '../../constants/theme';
 import {
   dispatchOrder,
@@ -15,13 +15,22 @@ import {useOrderFields} from './useOrderFields';
 
 type Seen = Pick<Order, 'id' | 'number' | 'version'>;
 
-function Dispatch({orderId}: {orderId: string}): ReactElement {
+/** Holds Dispatch's place until every line is ready. */
+export function DispatchButton({orderId}: {orderId: string}): ReactElement {
   const dispatch = useDispatcher();
-  const order = useOrderFields(orderId, 'id', 'number', 'version');
+  const order = useOrderFields(
+    orderId,
+    'id',
+    'number',
+    'version',
+    'line_count',
+    'ready_count',
+  );
   const blocker = useSelect(state => selectDispatchBlocker(state, orderId));
   const warning = useSelect(state => selectDispatchWarning(state, orderId));
   const [asking, setAsking] = useState<Seen | null>(null);
   const [busy, setBusy] = useState(false);
+  const toPick = order.line_count - order.ready_count;
 
   async function send(seen: Seen): Promise<void> {
     setAsking(null);
@@ -31,16 +40,22 @@ function Dispatch({orderId}: {orderId: string}): ReactElement {
   }
 
   return (
-    <>
-      <Button
-        look="brand"
-        label="Dispatch"
-        note={blocker}
-        disabled={blocker !== null}
-        busy={busy}
-        onPress={() => (warning ? setAsking(order) : send(order))}
-        style={styles.place}
-      />
+    <View style={styles.place}>
+      {toPick > 0 ? (
+        <AppText
+          centered
+          weight="medium"
+          color={palette.inkMuted}>{`${toPick} to pick`}</AppText>
+      ) : (
+        <Button
+          look="brand"
+          label="Dispatch"
+          note={blocker}
+          disabled={blocker !== null}
+          busy={busy}
+          onPress={() => (warning ? setAsking(order) : send(order))}
+        />
+      )}
       {asking && (
         <Sheet
           title="Before it leaves"
@@ -53,24 +68,7 @@ function Dispatch({orderId}: {orderId: string}): ReactElement {
           />
         </Sheet>
       )}
-    </>
-  );
-}
-
-/** Holds Dispatch's place until every line is ready. */
-export function DispatchButton({orderId}: {orderId: string}): ReactElement {
-  const order = useOrderFields(orderId, 'line_count', 'ready_count');
-  const toPick = order.line_count - order.ready_count;
-  return toPick > 0 ? (
-    <AppText
-      centered
-      weight="medium"
-      color={palette.inkMuted}
-      style={styles.place}>
-      {`${toPick} to pick`}
-    </AppText>
-  ) : (
-    <Dispatch orderId={orderId} />
+    </View>
   );
 }
 
