@@ -5,6 +5,7 @@ export class DatabaseUnavailable extends Error {
   }
 }
 
+const DATA_EXCEPTION = '22';
 export const UNIQUE_VIOLATION = '23505';
 export const FOREIGN_KEY_VIOLATION = '23503';
 
@@ -17,7 +18,7 @@ export function sqlState(error: unknown): string | undefined {
 
 /** Whether PostgreSQL could not read a value that it was given. */
 export function isUnreadableValue(error: unknown): boolean {
-  return /^22(00[789]|021|P0[25])/.test(sqlState(error) ?? '');
+  return sqlState(error)?.startsWith(DATA_EXCEPTION) ?? false;
 }
 
 /** A lost connection, a deadlock, exhausted resources or a shutdown. */

@@ -1,4 +1,3 @@
-import {randomUUID} from 'node:crypto';
 import fc from 'fast-check';
 import {sql} from 'kysely';
 import {beforeEach, expect, test} from 'vitest';
@@ -7,18 +6,23 @@ import {seed} from '../access/seed';
 import {onEachDatabase} from '../support';
 import {awkward, fieldsOf, forbidden, withValue} from './badValues';
 
+const UNKNOWN_ID = '52242697-12d8-46cf-9313-039dec2f9309';
+
 /** Cursors in the forms that the server writes, with content that it never would. */
 const FORGED_CURSORS = [
   '999999999999999-ab',
   ...[
-    [],
-    [null, null],
-    ['x', 'y'],
-    ['2026-02-30', randomUUID()],
-    ['a\u0000', randomUUID()],
-    [1e308, {}],
-    {},
-  ].map(value => Buffer.from(JSON.stringify(value)).toString('base64url')),
+    'x',
+    'x'.repeat(36) + '2026-01-01',
+    ...[
+      '',
+      'a\u0000',
+      '1e999999',
+      '2026-02-30',
+      '2026-01-01 00:00+99',
+      '2026-01-01 00:00 No/Where',
+    ].map(key => UNKNOWN_ID + key),
+  ].map(text => Buffer.from(text).toString('base64url')),
 ];
 
 onEachDatabase("bad input, made from each route's schema", server => {
@@ -117,7 +121,7 @@ onEachDatabase("bad input, made from each route's schema", server => {
   test('no edge value, unknown id or foreign id gives a 500, alone or in seeded mixes', async () => {
     const foreign = await (await server.newCompany()).addOrder();
     const ids = [
-      randomUUID(),
+      UNKNOWN_ID,
       records.customers.id,
       foreign.id,
       foreign.customer_id,
