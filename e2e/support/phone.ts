@@ -27,18 +27,21 @@ export async function openTab(page, name) {
   }
 }
 
+/** Chromium's offline mode lapses during a reload, for the old page and the new. */
+function guardFetch() {
+  const send = window.fetch;
+  window.fetch = (...request) =>
+    sessionStorage.airplane === 'true'
+      ? Promise.reject(new TypeError('Failed to fetch'))
+      : send(...request);
+}
+
 /** Cuts the network once the app is installed, so that a reload still finds it. */
 export async function airplaneMode(page, on) {
   if (on) {
     await page.waitForFunction(() => navigator.serviceWorker.controller);
-    // Chromium's offline mode lets a request through just after a reload.
-    await page.addInitScript(() => {
-      const send = window.fetch;
-      window.fetch = (...request) =>
-        sessionStorage.airplane === 'true'
-          ? Promise.reject(new TypeError('Failed to fetch'))
-          : send(...request);
-    });
+    await page.evaluate(guardFetch);
+    await page.addInitScript(guardFetch);
   }
   await page.evaluate(value => (sessionStorage.airplane = value), on);
   await page.context().setOffline(on);
