@@ -10,6 +10,7 @@ import {
 } from 'react-native';
 import {palette, radii, tones, touch} from '../../constants/theme';
 import {AppText, lineHeightOf} from './AppText';
+import {Icon} from './Icon';
 
 const LOOKS = {
   dark: {ink: palette.onDark, fill: palette.charcoal},
@@ -42,7 +43,7 @@ export function Button({
   onPress,
   onLongPress,
   look = 'dark',
-  icon: Icon,
+  icon,
   note,
   stacked,
   small,
@@ -73,7 +74,7 @@ export function Button({
         {busy ? (
           <ActivityIndicator aria-hidden color={ink} />
         ) : (
-          Icon && <Icon size={20} color={ink} />
+          icon && <Icon shape={icon} size={20} color={ink} />
         )}
         <AppText
           centered

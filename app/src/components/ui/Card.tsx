@@ -4,6 +4,7 @@ import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {palette, radii, touch} from '../../constants/theme';
 import {PINNED_TEXT_SCALE, TextScaleLimit} from '../../hooks/useTextScale';
 import {AppText} from './AppText';
+import {Icon} from './Icon';
 
 export interface CardProps {
   title: string;
@@ -16,7 +17,7 @@ export interface CardProps {
 
 export function Card({
   title,
-  icon: Icon,
+  icon,
   aside,
   style,
   children,
@@ -25,7 +26,7 @@ export function Card({
     <View style={[styles.frame, style]}>
       <View style={styles.band}>
         <TextScaleLimit value={PINNED_TEXT_SCALE}>
-          <Icon size={16} color={palette.accent} />
+          <Icon shape={icon} size={16} color={palette.accent} />
           <AppText
             role="heading"
             aria-level={2}

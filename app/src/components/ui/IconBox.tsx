@@ -2,6 +2,7 @@ import type {LucideIcon} from 'lucide-react-native';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {tones, type Tone} from '../../constants/theme';
+import {Icon} from './Icon';
 
 interface Props {
   icon: LucideIcon;
@@ -10,7 +11,7 @@ interface Props {
 }
 
 export function IconBox({
-  icon: Icon,
+  icon,
   tone = 'indigo',
   size = 30,
 }: Props): ReactElement {
@@ -26,7 +27,7 @@ export function IconBox({
           backgroundColor: fill,
         },
       ]}>
-      <Icon size={Math.round(size * 0.54)} color={ink} />
+      <Icon shape={icon} size={Math.round(size * 0.54)} color={ink} />
     </View>
   );
 }

@@ -2,6 +2,7 @@ import type {LucideIcon} from 'lucide-react-native';
 import type {ReactElement} from 'react';
 import {Pressable, StyleSheet} from 'react-native';
 import {palette, radii, touch} from '../../constants/theme';
+import {Icon} from './Icon';
 
 interface Props {
   label: string;
@@ -12,7 +13,7 @@ interface Props {
 
 export function IconButton({
   label,
-  icon: Icon,
+  icon,
   onPress,
   framed,
 }: Props): ReactElement {
@@ -26,7 +27,7 @@ export function IconButton({
         framed && styles.framed,
         pressed && styles.pressed,
       ]}>
-      <Icon size={22} color={palette.ink} />
+      <Icon shape={icon} size={22} color={palette.ink} />
     </Pressable>
   );
 }

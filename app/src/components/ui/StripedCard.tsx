@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type {ReactElement, ReactNode} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
 import {gutter, palette, radii, tones, type Tone} from '../../constants/theme';
+import {Icon} from './Icon';
 
 interface Props {
   tone: Tone;
@@ -26,7 +27,7 @@ export function StripedCard({tone, onPress, children}: Props): ReactElement {
       onPress={() => onPress()}
       style={({pressed}) => [styles.frame, pressed && styles.pressed]}>
       {content}
-      <ChevronRight size={18} color={palette.inkMuted} />
+      <Icon shape={ChevronRight} size={18} color={palette.inkMuted} />
     </Pressable>
   );
 }
