@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {beforeEach, expect, it} from 'vitest';
+import {expect, it} from 'vitest';
 import {
   addOrderOf,
   airplaneMode,
@@ -10,15 +10,40 @@ import {
   see,
 } from '../support';
 
-const NAMES = Array.from({length: 40}, (_, index) => `Item ${index + 1}x`);
+/** These scroll in different components. */
+const SHORT = 15;
+const LONG = 40;
+const NAMES = Array.from({length: LONG}, (_, index) => `Item ${index + 1}x`);
+
+/** Runs in the page, and gives each row in sight with where it starts. */
+async function rowsAfter({press, frames}) {
+  await document.fonts.ready;
+  await press?.click();
+  for (let frame = 0; frame < frames; frame++) {
+    await new Promise(requestAnimationFrame);
+  }
+  const list = document
+    .querySelector('[data-testid="order-lines"]')
+    .getBoundingClientRect();
+  return [...document.querySelectorAll('[dir="auto"]')]
+    .map(text => [
+      text.textContent,
+      Math.round(text.getBoundingClientRect().top),
+    ])
+    .filter(
+      ([name, top]) =>
+        /^Item \d+x$/.test(name) && top > list.top && top < list.bottom,
+    )
+    .sort(([, a], [, b]) => a - b);
+}
 
 inBrowser('under the finger in Order detail', world => {
   let order;
   let page;
 
-  beforeEach(async () => {
+  async function openOrderOf(length) {
     const {company} = world;
-    order = await addOrderOf(company, NAMES, {
+    order = await addOrderOf(company, NAMES.slice(0, length), {
       notes: 'Gate 2',
       driver_id: company.owner.id,
     });
@@ -27,29 +52,10 @@ inBrowser('under the finger in Order detail', world => {
       `/app/orders/${order.id}`,
     );
     await see(page, /^Live$/);
-  });
+  }
 
-  /** Where each row on screen starts, once the list is at rest. */
-  const rowPlaces = () =>
-    page.evaluate(async () => {
-      await document.fonts.ready;
-      for (let frame = 0; frame < 15; frame++) {
-        await new Promise(requestAnimationFrame);
-      }
-      const list = document
-        .querySelector('[data-testid="order-lines"]')
-        .getBoundingClientRect();
-      return [...document.querySelectorAll('[dir="auto"]')]
-        .map(text => [
-          text.textContent,
-          Math.round(text.getBoundingClientRect().top),
-        ])
-        .filter(
-          ([name, top]) =>
-            /^Item \d+x$/.test(name) && top > list.top && top < list.bottom,
-        )
-        .sort(([, a], [, b]) => a - b);
-    });
+  /** Once the list is at rest. */
+  const rowPlaces = () => page.evaluate(rowsAfter, {frames: 15});
 
   async function swipeUp(distance) {
     const devtools = await page.context().newCDPSession(page);
@@ -68,12 +74,15 @@ inBrowser('under the finger in Order detail', world => {
   }
 
   it.each([
-    ['at the top', 0],
-    ['half way down', 3],
+    ['at the top of a short order', SHORT, 0],
+    ['half way down a short order', SHORT, 1],
+    ['at the top of a long order', LONG, 0],
+    ['half way down a long order', LONG, 3],
   ])(
     'nothing moves %s: not on a tap, a live update or a lost connection',
-    async (_where, swipes) => {
+    async (_where, length, swipes) => {
       const {company} = world;
+      await openOrderOf(length);
       for (let swipe = 0; swipe < swipes; swipe++) {
         await swipeUp(500);
       }
@@ -88,7 +97,7 @@ inBrowser('under the finger in Order detail', world => {
       }
 
       await page.touchscreen.tap(200, places[0][1] + 5);
-      await staysPutOnceShown('1 of 40 ready');
+      await staysPutOnceShown(`1 of ${length} ready`);
       await company.owner.tap(order, theirs);
       await staysPutOnceShown('Olga Owner');
 
@@ -122,14 +131,64 @@ inBrowser('under the finger in Order detail', world => {
     },
   );
 
-  it('a scroll that starts on a row is not a tap', async () => {
-    const before = await rowPlaces();
-    await swipeUp(60);
-    expect(await rowPlaces()).not.toEqual(before);
-    expect(await page.getByRole('checkbox', {checked: true}).count()).toBe(0);
+  it.each([SHORT, LONG])(
+    'the first frame of %i lines has every row in sight, in its place',
+    async length => {
+      await openOrderOf(length);
+      for (const height of [667, 812, 844, 932]) {
+        await button(page, 'Back').tap();
+        await page.setViewportSize({width: 390, height});
+        const card = page.getByRole('button', {name: order.number});
+        const first = await page.evaluate(rowsAfter, {
+          press: await card.elementHandle(),
+          frames: 0,
+        });
+        expect(first[0][0]).toBe(NAMES[0]);
+        expect(await rowPlaces()).toEqual(first);
+      }
+    },
+  );
+
+  it('a short order that grows keeps its place, and is not drawn whole once it is very long', async () => {
+    const {company} = world;
+    await openOrderOf(SHORT);
+    const product = await company.addProduct();
+    const lines = order.lines.map(({id}) => ({id}));
+    async function growTo(length) {
+      while (lines.length < length) {
+        lines.push({
+          id: randomUUID(),
+          product_id: product.id,
+          quantity: 1,
+          unit_price: '1.00',
+        });
+      }
+      await company.save('orders', {id: order.id, lines});
+      await see(page, `0 of ${length} ready`);
+    }
+
+    await swipeUp(500);
+    const places = await rowPlaces();
+    await growTo(LONG);
+    expect(await rowPlaces()).toEqual(places);
+    await growTo(1_000);
+    expect(await rowPlaces()).not.toEqual([]);
+    expect(await page.getByRole('checkbox').count()).toBeLessThan(LONG);
   });
 
+  it.each([SHORT, LONG])(
+    'a scroll that starts on one of %i rows is not a tap',
+    async length => {
+      await openOrderOf(length);
+      const before = await rowPlaces();
+      await swipeUp(60);
+      expect(await rowPlaces()).not.toEqual(before);
+      expect(await page.getByRole('checkbox', {checked: true}).count()).toBe(0);
+    },
+  );
+
   it('tapping Prepare all again cannot reach Dispatch', async () => {
+    await openOrderOf(SHORT);
     const prepare = await button(page, 'Prepare all').boundingBox();
     await button(page, 'Prepare all').tap();
     const dispatch = await button(page, 'Dispatch').boundingBox();
@@ -137,6 +196,7 @@ inBrowser('under the finger in Order detail', world => {
   });
 
   it('the keyboard walks the lines in order, and Space ticks one', async () => {
+    await openOrderOf(LONG);
     await lineRow(page, NAMES[0]).focus();
     for (const name of NAMES.slice(1, 30)) {
       await page.keyboard.press('Tab');

@@ -1,27 +1,19 @@
-import {
-  memo,
-  useCallback,
-  useDeferredValue,
-  useMemo,
-  useRef,
-  type ReactElement,
-} from 'react';
+import {memo, useCallback, useMemo, useRef, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Row} from '../../features/orders/rowOrder';
 import {toggleLine} from '../../features/orders/taps';
 import {useDispatcher} from '../../store/hooks';
-import {List} from '../ui/List';
 import {CustomerCard} from './CustomerCard';
 import {LineRow} from './LineRow';
-import {LinesFoot, LinesHead, NothingRemaining} from './LinesFrame';
+import {LineScroller} from './LineScroller';
+import {LinesFoot, LinesHead} from './LinesFrame';
 import {NotesCard} from './NotesCard';
 import {Timeline} from './Timeline';
+import {useOrderFields} from './useOrderFields';
 import {useSteadyRows, type FilterChoice} from './useSteadyRows';
 
 /** A second touch of one row within this time is a bounce of the finger. */
 const BOUNCE_MS = 300;
-
-const keyOf = (row: Row): string => row.line.id;
 
 export const LineList = memo(
   ({
@@ -33,6 +25,7 @@ export const LineList = memo(
   }): ReactElement => {
     const dispatch = useDispatcher();
     const {rows, onScroll} = useSteadyRows(orderId, choice);
+    const {line_count} = useOrderFields(orderId, 'line_count');
     const lastTap = useRef({lineId: '', at: 0});
 
     const onTap = useCallback(
@@ -69,26 +62,19 @@ export const LineList = memo(
       [orderId],
     );
 
-    // It starts out of sight, so the first paint need not wait for it.
-    const footer = useDeferredValue<ReactElement | null>(below, null);
-
     return (
-      <List
-        testID="order-lines"
-        data={rows}
-        renderItem={drawRow}
-        keyExtractor={keyOf}
+      <LineScroller
+        lineCount={line_count}
+        rows={rows}
+        drawRow={drawRow}
+        above={above}
+        below={below}
         onScroll={onScroll}
-        ListHeaderComponent={above}
-        ListEmptyComponent={NothingRemaining}
-        ListFooterComponent={footer}
-        contentContainerStyle={styles.inset}
       />
     );
   },
 );
 
 const styles = StyleSheet.create({
-  inset: {padding: 10},
   cards: {gap: 10},
 });

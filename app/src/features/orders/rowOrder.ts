@@ -61,6 +61,9 @@ const idsOf = weakMapMemoize(
 /** Keeps every row where it is and adds new ones at the end, so nothing moves under a finger. */
 export const holdRows = weakMapMemoize(
   (shown: Row[], current: Row[]): Row[] => {
+    if (shown === current) {
+      return shown;
+    }
     const ids = idsOf(shown);
     const added = current.filter(row => !ids.has(row.line.id));
     return added.length > 0 ? [...shown, ...added] : shown;
