@@ -1,5 +1,7 @@
 import {randomUUID} from 'node:crypto';
+import {sql} from 'kysely';
 import {beforeEach, describe, expect, test} from 'vitest';
+import {advanceFeed} from '../src/changes/feed';
 import {ok, onEachDatabase} from './support';
 
 const ids = page => page.items.map(item => item.id);
@@ -142,6 +144,29 @@ onEachDatabase('feeds', server => {
         customer.id,
       ]);
     });
+  });
+
+  test('an idle poll reads only a few pages, also after a large import', async () => {
+    const {company_id} = company.actor;
+    await sql`
+      insert into changes (company_id, collection, id, action, user_id, at)
+      select ${company_id}, 'payments', gen_random_uuid(), 'created', ${owner.id}, now()
+      from generate_series(1, 50000)`.execute(server.db);
+    await owner.read('/office/changes?cursor=latest');
+
+    const pagesRead = await server.db.transaction().execute(async db => {
+      const soFar = async () => {
+        const {rows} = await sql`
+          select sum(pg_stat_get_xact_blocks_fetched(indexrelid))::int as pages
+          from pg_index where indrelid = 'changes'::regclass`.execute(db);
+        return rows[0].pages;
+      };
+      const before = await soFar();
+      await advanceFeed(db, company_id);
+      return (await soFar()) - before;
+    });
+    expect(pagesRead).toBeGreaterThan(0);
+    expect(pagesRead).toBeLessThan(50);
   });
 
   test.each(['/orders/changes', '/office/changes'])(

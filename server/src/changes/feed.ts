@@ -68,9 +68,26 @@ export async function advanceFeed(
   if (from && state?.stamp !== from.stamp) {
     throw cursorExpired();
   }
-  return state?.head && !state.waiting
-    ? state.head
-    : numberChanges(db, companyId);
+  if (state?.head && !state.waiting) {
+    return state.head;
+  }
+  const head = await numberChanges(db, companyId);
+  await sweepIfDue(db, state?.head?.position ?? 0, head.position);
+  return head;
+}
+
+const CHANGES_PER_SWEEP = 50_000;
+
+/**
+ * Each numbered change leaves a dead index entry that every poll steps over.
+ * Autovacuum waits for a share of the table, so ever longer as the feed grows.
+ */
+async function sweepIfDue(db: Db, from: number, to: number): Promise<void> {
+  if (to - (to % CHANGES_PER_SWEEP) > from) {
+    await sql`vacuum (skip_locked, index_cleanup on, truncate off) changes`.execute(
+      db,
+    );
+  }
 }
 
 function numberChanges(database: Db, companyId: string): Promise<Mark> {
