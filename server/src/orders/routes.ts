@@ -83,8 +83,8 @@ export function orderRoutes(app: App): void {
         response: {200: OrderReply, 409: OrderConflict},
       },
     },
-    async ({actor, params, body: {rev, ...body}}) => {
-      const tap = {...body, lines: [{id: params.lineId, rev}]};
+    async ({actor, params, body: {client_id, ready, rev}}) => {
+      const tap = {client_id, ready, lines: [{id: params.lineId, rev}]};
       const {order, refused} = await setReady(app, actor, params.id, tap);
       if (refused) {
         throw conflict(refused.refusal, {order});
