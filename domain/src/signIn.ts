@@ -8,6 +8,14 @@ export const SIGN_IN_MESSAGES = {
   account_disabled: 'Account disabled',
 } as const;
 
+/** What a sign-in form says beside a field, before it asks the server. */
+export const SIGN_IN_HINTS = {
+  noCode: 'Enter your company code',
+  badCode: 'A company code has 4 to 12 letters or digits',
+  noUsername: 'Enter your username',
+  noPassword: 'Enter your password',
+} as const;
+
 export function lockoutMessage(remainingMs: number): string {
   const minutes = Math.max(1, Math.ceil(remainingMs / 60_000));
   return `Too many attempts. Sign-in is locked: try again in ${minutes} ${minutes === 1 ? 'minute' : 'minutes'}.`;

@@ -7,7 +7,11 @@ import {
   Stack,
   Typography,
 } from '@mui/material';
-import {COMPANY_CODE_PATTERN, type Credentials} from '@wfs/domain';
+import {
+  COMPANY_CODE_PATTERN,
+  SIGN_IN_HINTS,
+  type Credentials,
+} from '@wfs/domain';
 import {useState, type ReactElement} from 'react';
 import {FormProvider, useForm} from 'react-hook-form';
 import {replyOf} from '../api/http';
@@ -18,10 +22,10 @@ import {lastCompanyCode, signIn} from './session';
 
 function checkCompanyCode(typed: string): string | undefined {
   return (
-    filledIn('Enter your company code')(typed) ??
+    filledIn(SIGN_IN_HINTS.noCode)(typed) ??
     (COMPANY_CODE_PATTERN.test(typed.trim())
       ? undefined
-      : 'A company code has 4 to 12 letters or digits')
+      : SIGN_IN_HINTS.badCode)
   );
 }
 
@@ -82,14 +86,14 @@ export function SignIn({
             <Field
               name="username"
               label="Username"
-              check={filledIn('Enter your username')}
+              check={filledIn(SIGN_IN_HINTS.noUsername)}
               autoComplete="username"
               autoFocus={Boolean(company_code)}
             />
             <Field
               name="password"
               label="Password"
-              check={typed => (typed ? undefined : 'Enter your password')}
+              check={typed => (typed ? undefined : SIGN_IN_HINTS.noPassword)}
               type="password"
               autoComplete="current-password"
             />

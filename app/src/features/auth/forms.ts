@@ -1,20 +1,20 @@
-import {COMPANY_CODE_PATTERN, LIMITS} from '@wfs/domain';
+import {COMPANY_CODE_PATTERN, LIMITS, SIGN_IN_HINTS} from '@wfs/domain';
 import {object, string, type ObjectSchema} from 'yup';
 
 export const credentialsForm = object({
   company_code: string()
     .trim()
-    .required('Enter your company code')
+    .required(SIGN_IN_HINTS.noCode)
     .matches(COMPANY_CODE_PATTERN, {
-      message: 'A company code has 4 to 12 letters or digits',
+      message: SIGN_IN_HINTS.badCode,
       excludeEmptyString: true,
     }),
   username: string()
     .trim()
-    .required('Enter your username')
+    .required(SIGN_IN_HINTS.noUsername)
     .max(LIMITS.name, 'This username is too long'),
   password: string()
-    .required('Enter your password')
+    .required(SIGN_IN_HINTS.noPassword)
     .max(LIMITS.password, 'This password is too long'),
 });
 
