@@ -37,7 +37,7 @@ export interface Writable<Input> {
  * A company's office writes take turns, so each can read, check and write
  * without a race. Writes from the field do not wait for this lock.
  */
-export function inOfficeTransaction<Result>(
+function inOfficeTransaction<Result>(
   context: Context,
   actor: Actor,
   work: (write: Write) => Promise<Result>,
