@@ -54,8 +54,14 @@ inBrowser('under the finger in Order detail', world => {
     await see(page, /^Live$/);
   }
 
-  /** Once the list is at rest. */
-  const rowPlaces = () => page.evaluate(rowsAfter, {frames: 15});
+  /** Once the list is drawn to its foot and at rest. */
+  async function rowPlaces() {
+    await page
+      .getByTestId('order-lines')
+      .getByText('Total', {exact: true})
+      .waitFor({state: 'attached'});
+    return page.evaluate(rowsAfter, {frames: 15});
+  }
 
   async function swipeUp(distance) {
     const devtools = await page.context().newCDPSession(page);
@@ -138,6 +144,11 @@ inBrowser('under the finger in Order detail', world => {
       for (const height of [667, 812, 844, 932]) {
         await button(page, 'Back').tap();
         await page.setViewportSize({width: 390, height});
+        // The page hears of its new size in its next frame.
+        await page.evaluate(async () => {
+          await new Promise(requestAnimationFrame);
+          await new Promise(requestAnimationFrame);
+        });
         const card = page.getByRole('button', {name: order.number});
         const first = await page.evaluate(rowsAfter, {
           press: await card.elementHandle(),
@@ -146,6 +157,23 @@ inBrowser('under the finger in Order detail', world => {
         expect(first[0][0]).toBe(NAMES[0]);
         expect(await rowPlaces()).toEqual(first);
       }
+    },
+  );
+
+  it.each([SHORT, LONG])(
+    'the first frame of %i lines can already scroll past them',
+    async length => {
+      await openOrderOf(length);
+      const [[, first], [, second]] = await rowPlaces();
+      await button(page, 'Back').tap();
+      const reach = await page
+        .getByRole('button', {name: order.number})
+        .evaluate(async card => {
+          await card.click();
+          return document.querySelector('[data-testid="order-lines"]')
+            .scrollHeight;
+        });
+      expect(reach).toBeGreaterThan(length * (second - first));
     },
   );
 

@@ -3,6 +3,7 @@ import {
   ScrollView,
   StyleSheet,
   useWindowDimensions,
+  View,
   type ScrollViewProps,
 } from 'react-native';
 import type {Row} from '../../features/orders/rowOrder';
@@ -63,18 +64,19 @@ export function LineScroller({
       />
     );
   }
+  const drawn = rows.filter(
+    (_row, at) => painted || OTHER_HEIGHT + at * ROW_HEIGHT < height,
+  );
+  // Holds the place of the other rows, so that a swipe right after opening scrolls.
+  const undrawn = {height: (rows.length - drawn.length) * ROW_HEIGHT};
   return (
     <ScrollView {...scrolling} scrollEventThrottle={16}>
       {above}
-      {rows
-        .filter(
-          (_row, at) => painted || OTHER_HEIGHT + at * ROW_HEIGHT < height,
-        )
-        .map(item => (
-          <Fragment key={keyOf(item)}>{drawRow({item})}</Fragment>
-        ))}
+      {drawn.map(item => (
+        <Fragment key={keyOf(item)}>{drawRow({item})}</Fragment>
+      ))}
       {rows.length === 0 && <NothingRemaining />}
-      {painted && below}
+      {painted ? below : <View style={undrawn} />}
     </ScrollView>
   );
 }
