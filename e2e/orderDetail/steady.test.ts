@@ -142,13 +142,10 @@ inBrowser('under the finger in Order detail', world => {
     async length => {
       await openOrderOf(length);
       for (const height of [667, 812, 844, 932]) {
-        await button(page, 'Back').tap();
         await page.setViewportSize({width: 390, height});
-        // The page hears of its new size in its next frame.
-        await page.evaluate(async () => {
-          await new Promise(requestAnimationFrame);
-          await new Promise(requestAnimationFrame);
-        });
+        // The page hears of its new size a frame later.
+        await rowPlaces();
+        await button(page, 'Back').tap();
         const card = page.getByRole('button', {name: order.number});
         const first = await page.evaluate(rowsAfter, {
           press: await card.elementHandle(),
